@@ -1,7 +1,7 @@
 import fs from "node:fs";
 import path from "node:path";
 import configPlugins from "expo/config-plugins.js";
-import plist from "@expo/plist";
+import plist from "plist";
 import { CommandError } from "../lib/CommandError.js";
 import { EXPO_ENVIRONMENT } from "../lib/expo.js";
 import { createTemporaryDirectory } from "../lib/files.js";

@@ -3,10 +3,21 @@ const FUNCTION_OUTPUT_PREFIX = /^>\s{1,2}/;
 const FUNCTION_ERROR_PATTERN = /"severity":"ERROR"|Error\b|Failed to|was killed|timed out|^\s+at /;
 const METRO_ERROR_PATTERN = /\bERROR\b|Error:|Bundling failed|Unable to resolve/;
 
+/** The Functions logger writes JSON, in which a stack trace is unreadable. */
+function formatLogEntry(text) {
+  try {
+    const { severity, message, ...fields } = JSON.parse(text);
+    return Object.keys(fields).length > 0 ? `${message} ${JSON.stringify(fields)}` : message;
+  } catch {
+    return text;
+  }
+}
+
 /** Returns the text to show for a line of emulator output, or null if it belongs only in the log. */
 export function filterEmulatorLine(line) {
   const text = line.replace(FUNCTION_OUTPUT_PREFIX, "");
-  return text.includes(SENDER_PREFIX) || FUNCTION_ERROR_PATTERN.test(text) ? text : null;
+  if (!text.includes(SENDER_PREFIX) && !FUNCTION_ERROR_PATTERN.test(text)) return null;
+  return formatLogEntry(text);
 }
 
 export function printEmulatorLine(line) {

@@ -27,9 +27,9 @@ export function startProcess(command, commandArguments, options) {
   return subprocess;
 }
 
-function killProcessGroup(processId) {
+function signalProcessGroup(processId, signal) {
   try {
-    process.kill(-processId, "SIGKILL");
+    process.kill(-processId, signal);
   } catch (error) {
     // An empty group is ESRCH on Linux and can be EPERM on macOS.
     if (error.code !== "ESRCH" && error.code !== "EPERM") throw error;
@@ -37,9 +37,9 @@ function killProcessGroup(processId) {
 }
 
 async function stopProcess(subprocess) {
-  subprocess.kill("SIGINT");
+  signalProcessGroup(subprocess.pid, "SIGINT");
   await Promise.race([subprocess, sleep(STOP_TIMEOUT_MS, undefined, { ref: false })]);
-  killProcessGroup(subprocess.pid);
+  signalProcessGroup(subprocess.pid, "SIGKILL");
 }
 
 export async function stopProcesses() {
