@@ -1,0 +1,21 @@
+import { createDevBackend } from "../backend/createDevBackend.js";
+import { seedBusinesses } from "./businesses.js";
+import { createDemoContext } from "./demoContext.js";
+
+// Steps run in order and write through the real operations, so every total is consistent.
+const steps = [seedBusinesses];
+
+// `node dev/seed/index.js seedContent` runs only the named steps on a running backend.
+const stepNames = process.argv.slice(2);
+const selectedSteps = steps.filter(
+  ({ name }) => stepNames.length === 0 || stepNames.includes(name),
+);
+
+const backend = createDevBackend();
+const context = createDemoContext(backend);
+for (const runStep of selectedSteps) {
+  await runStep(context);
+  backend.clock.reset();
+}
+await backend.runScheduledJobs();
+await backend.close();

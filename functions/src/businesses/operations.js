@@ -1,0 +1,3 @@
+import { createBusiness } from "./createBusiness.js";
+
+export const businessHandlers = { createBusiness };

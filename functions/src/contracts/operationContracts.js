@@ -1,0 +1,16 @@
+import { businessContracts } from "./operations/businesses.js";
+import { customerContracts } from "./operations/customers.js";
+
+/**
+ * Maps the name of every operation of `executeOperation` to its contract:
+ * - `schema`: zod schema of the input.
+ * - `access`: "signedIn", "member", "owner" or a permission name.
+ * - `requiresSubscription`: true if an inactive subscription blocks the operation.
+ * - `mode`: by default the handler runs in one transaction with the idempotency record. A "query"
+ *   handler only reads. A "bulk" handler runs its own transactions, is safe to repeat and gets the
+ *   long timeout.
+ */
+export const operationContracts = {
+  ...businessContracts,
+  ...customerContracts,
+};

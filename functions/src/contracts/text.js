@@ -1,0 +1,27 @@
+// Zero-width spaces, bidirectional controls and lone surrogates. ZWJ and ZWNJ stay: emoji and some
+// scripts need them.
+const INVISIBLE_CHARACTERS = /[\u00AD\u200B\u200E\u200F\u202A-\u202E\u2060-\u2069\uFEFF\p{Cs}]/gu;
+const CONTROL_CHARACTERS_EXCEPT_LINE_FEED = /(?!\n)\p{Cc}/gu;
+
+export function cleanMultilineText(text) {
+  return text
+    .replace(INVISIBLE_CHARACTERS, "")
+    .replace(/\r\n?|[\u2028\u2029]/g, "\n")
+    .replace(CONTROL_CHARACTERS_EXCEPT_LINE_FEED, " ")
+    .normalize("NFC")
+    .trim();
+}
+
+export function cleanSingleLineText(text) {
+  return cleanMultilineText(text).replace(/\s+/g, " ");
+}
+
+/** Returns a comparison key for `text` without case, accents, apostrophes or punctuation. */
+export function foldText(text) {
+  return cleanSingleLineText(text)
+    .normalize("NFKD")
+    .toLowerCase()
+    .replace(/[\u0300-\u036F'’ʼ`]/g, "")
+    .replace(/[^\p{L}\p{M}\p{N}]+/gu, " ")
+    .trim();
+}

@@ -1,0 +1,88 @@
+import { setWith } from "es-toolkit/compat";
+import { FieldValue } from "firebase-admin/firestore";
+
+const MAX_ATTEMPTS = 10;
+
+/**
+ * A Firestore transaction that defers its writes until the callback returns, so domain functions
+ * can read and write in any order. Reads never see the writes of the same transaction.
+ */
+class DeferredTransaction {
+  #transaction;
+  #writes = [];
+  #incrementsByPath = new Map();
+  afterCommitCallbacks = [];
+
+  constructor(transaction) {
+    this.#transaction = transaction;
+  }
+
+  get(referenceOrQuery) {
+    return this.#transaction.get(referenceOrQuery);
+  }
+
+  getAll(...references) {
+    return this.#transaction.getAll(...references);
+  }
+
+  create(reference, fields) {
+    this.#writes.push(() => this.#transaction.create(reference, fields));
+  }
+
+  set(reference, fields, options = {}) {
+    this.#writes.push(() => this.#transaction.set(reference, fields, options));
+  }
+
+  update(reference, changes) {
+    this.#writes.push(() => this.#transaction.update(reference, changes));
+  }
+
+  delete(reference) {
+    this.#writes.push(() => this.#transaction.delete(reference));
+  }
+
+  /** Adds `amount` to the dotted `fieldPath` without reading, and creates a missing document. */
+  increment(reference, fieldPath, amount) {
+    const entry = this.#incrementsByPath.get(reference.path) ?? { reference, amounts: {} };
+    entry.amounts[fieldPath] = (entry.amounts[fieldPath] ?? 0) + amount;
+    this.#incrementsByPath.set(reference.path, entry);
+  }
+
+  /** Runs `callback` once, after the commit. The transaction body itself may run several times. */
+  afterCommit(callback) {
+    this.afterCommitCallbacks.push(callback);
+  }
+
+  applyWrites() {
+    this.#writes.forEach((applyWrite) => applyWrite());
+    for (const { reference, amounts } of this.#incrementsByPath.values()) {
+      const changedAmounts = Object.entries(amounts).filter(([, amount]) => amount !== 0);
+      if (changedAmounts.length === 0) continue;
+      const fields = {};
+      for (const [fieldPath, amount] of changedAmounts) {
+        setWith(fields, fieldPath, FieldValue.increment(amount), Object);
+      }
+      this.#transaction.set(reference, fields, { merge: true });
+    }
+  }
+}
+
+/**
+ * Calls `callback` with a copy of `scope` (at least `{ services }`) that also has `transaction` and
+ * `now`, commits, awaits the `afterCommit` callbacks and returns the callback's result.
+ */
+export async function runTransaction(scope, callback) {
+  const { firestore, clock } = scope.services;
+  let transaction;
+  const result = await firestore.runTransaction(
+    async (firestoreTransaction) => {
+      transaction = new DeferredTransaction(firestoreTransaction);
+      const callbackResult = await callback({ ...scope, transaction, now: clock.getNow() });
+      transaction.applyWrites();
+      return callbackResult;
+    },
+    { maxAttempts: MAX_ATTEMPTS },
+  );
+  for (const afterCommitCallback of transaction.afterCommitCallbacks) await afterCommitCallback();
+  return result;
+}

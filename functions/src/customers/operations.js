@@ -1,0 +1,3 @@
+import { createCustomer } from "./createCustomer.js";
+
+export const customerHandlers = { createCustomer };

@@ -1,0 +1,27 @@
+import { fileURLToPath } from "node:url";
+import { Eta } from "eta";
+
+const eta = new Eta({ views: fileURLToPath(new URL(".", import.meta.url)), cache: true });
+
+function formatLink(link) {
+  return link && `${link.label}: ${link.url}`;
+}
+
+/**
+ * Returns the `{ html, text }` parts of a message. `action` and `footerLink` are `{ label, url }`.
+ * Every value is plain text.
+ */
+export function renderEmail({ paragraphs = [], footerLines = [], ...content }) {
+  const textBlocks = [
+    content.heading,
+    ...paragraphs,
+    content.code,
+    formatLink(content.action),
+    ...footerLines,
+    formatLink(content.footerLink),
+  ];
+  return {
+    html: eta.render("email", { ...content, paragraphs, footerLines }),
+    text: textBlocks.filter(Boolean).join("\n\n"),
+  };
+}

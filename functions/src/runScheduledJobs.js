@@ -1,0 +1,11 @@
+/** Each job takes `services`, claims its work in transactions and is safe to run concurrently. */
+const jobs = [];
+
+/** Runs every job, also when one fails, and then throws the failures. */
+export async function runScheduledJobs(services) {
+  const results = await Promise.allSettled(jobs.map((runJob) => runJob(services)));
+  const errors = results.filter(({ status }) => status === "rejected").map(({ reason }) => reason);
+  if (errors.length > 0) {
+    throw new AggregateError(errors, `${errors.length} of ${jobs.length} scheduled jobs failed`);
+  }
+}

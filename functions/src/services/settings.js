@@ -1,0 +1,37 @@
+import { z } from "zod";
+
+const secretSchema = z.string().min(32);
+
+const environmentSchema = z.object({
+  PAGES_BASE_URL: z.url({ protocol: /^https$/ }),
+  MAIL_FROM_ADDRESS: z.email(),
+  TRUSTED_PROXY_COUNT: z.coerce.number().int().min(1).default(1),
+  SMS_GATEWAY_URL: z
+    .url({ protocol: /^https$/ })
+    .or(z.literal(""))
+    .optional(),
+  SMS_GATEWAY_TOKEN: z.string().optional(),
+  SMTP_URL: z.url({ protocol: /^smtps?$/ }),
+  HASH_SECRET: secretSchema,
+  BILLING_WEBHOOK_SECRET: secretSchema,
+});
+
+/** Returns the server's settings, or throws an error that names each missing or invalid variable. */
+export function parseSettings(environment) {
+  const { success, data, error } = environmentSchema.safeParse(environment);
+  if (!success) {
+    const problems = error.issues.map(({ path, message }) => `${path[0]} (${message})`);
+    throw new Error(`Missing or invalid settings: ${problems.join(", ")}`);
+  }
+  return {
+    pagesBaseUrl: data.PAGES_BASE_URL.replace(/\/$/, ""),
+    mailFromAddress: data.MAIL_FROM_ADDRESS,
+    trustedProxyCount: data.TRUSTED_PROXY_COUNT,
+    smsGateway: data.SMS_GATEWAY_URL
+      ? { url: data.SMS_GATEWAY_URL, token: data.SMS_GATEWAY_TOKEN }
+      : null,
+    smtpUrl: data.SMTP_URL,
+    hashSecret: data.HASH_SECRET,
+    billingWebhookSecret: data.BILLING_WEBHOOK_SECRET,
+  };
+}
