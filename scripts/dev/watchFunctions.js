@@ -1,7 +1,7 @@
 import fs from "node:fs";
 import { resolveFromRoot } from "../lib/paths.js";
 
-const WATCHED_DIRECTORIES = ["functions/src", "dev/fakes"];
+const WATCHED_DIRECTORIES = ["functions/src", "dev/backend", "dev/fakes"];
 const DEBOUNCE_MS = 500;
 
 function touchEntryPoint() {
