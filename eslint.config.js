@@ -70,6 +70,8 @@ export default defineConfig([
         "error",
         { basePath: import.meta.dirname, zones: IMPORT_ZONES },
       ],
+      // With no type checker, only this rule finds the import of a name that is not exported.
+      "import/named": "error",
       "import/no-named-as-default": "off",
       "import/no-named-as-default-member": "off",
     },
