@@ -1,7 +1,7 @@
 const SENDER_PREFIX = "[sentby]";
 const FUNCTION_OUTPUT_PREFIX = /^>\s{1,2}/;
 const FUNCTION_ERROR_PATTERN = /"severity":"ERROR"|Error\b|Failed to|was killed|timed out|^\s+at /;
-const METRO_ERROR_PATTERN = /\bERROR\b|Error:|Bundling failed|Unable to resolve/;
+const METRO_ERROR_PATTERN = /\bERROR\b|Error:|Bundling failed|Unable to resolve (module|")/;
 
 /** The Functions logger writes JSON, in which a stack trace is unreadable. */
 function formatLogEntry(text) {
