@@ -3,7 +3,10 @@ import { defineConfig, globalIgnores } from "eslint/config";
 import globals from "globals";
 
 const APP_FILES = ["index.js", "src/**/*.{js,jsx}"];
-const NODE_FILES = ["*.config.js", "{benchmarks,dev,functions,scripts,test}/**/*.{js,jsx,cjs}"];
+const NODE_FILES = [
+  "*.config.{js,cjs}",
+  "{benchmarks,dev,functions,scripts,test}/**/*.{js,jsx,cjs}",
+];
 
 const IMPORT_ZONES = [
   {
