@@ -1,0 +1,3 @@
+import { createDevAppConfig } from "../createDevAppConfig.js";
+
+export default createDevAppConfig({ platforms: ["web"] });

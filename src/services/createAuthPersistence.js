@@ -1,0 +1,9 @@
+// eslint-disable-next-line import/named -- Only the React Native build of firebase/auth exports it.
+import { getReactNativePersistence } from "firebase/auth";
+
+import { createSecureStorage } from "./createSecureStorage";
+
+/** Keeps the Firebase Auth session in the keychain (iOS) or keystore (Android). */
+export function createAuthPersistence(secureStore) {
+  return getReactNativePersistence(createSecureStorage(secureStore));
+}

@@ -1,0 +1,8 @@
+import { Camera } from "expo-camera";
+
+import { createPermissionMethods } from "./createPermissionMethods";
+
+export const camera = createPermissionMethods(
+  Camera.getCameraPermissionsAsync,
+  Camera.requestCameraPermissionsAsync,
+);

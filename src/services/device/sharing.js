@@ -1,0 +1,17 @@
+import { File, Paths } from "expo-file-system";
+import { shareAsync } from "expo-sharing";
+import { Platform, Share } from "react-native";
+
+export const sharing = {
+  async shareUrl(url) {
+    // Android's share sheet ignores `url`.
+    await Share.share(Platform.OS === "ios" ? { url } : { message: url });
+  },
+
+  async shareFile({ fileName, mimeType, text, base64 }) {
+    // A name derived from a business name may contain path or URI delimiters.
+    const file = new File(Paths.cache, fileName.replace(/[\\/:*?"<>|#%]/g, "-"));
+    file.write(base64 ?? text, { encoding: base64 === undefined ? "utf8" : "base64" });
+    await shareAsync(file.uri, { mimeType });
+  },
+};
