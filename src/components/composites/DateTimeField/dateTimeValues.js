@@ -1,0 +1,37 @@
+import { DateTime } from "luxon";
+import { formatDateTime, formatTime } from "sentby-functions/contracts/formatting.js";
+
+// A field's value is milliseconds, except in "time" mode, where it is a wall-clock "HH:mm".
+const WALL_CLOCK_FORMAT = "HH:mm";
+
+/** Returns the value as a DateTime in `zone`, or the next full hour when there is no value. */
+export function parseValue(value, mode, zone) {
+  if (!value) return DateTime.now().setZone(zone).plus({ hours: 1 }).startOf("hour");
+  if (mode === "time") return DateTime.fromFormat(value, WALL_CLOCK_FORMAT, { zone });
+  return DateTime.fromMillis(value, { zone });
+}
+
+export function serializeValue(dateTime, mode, isEndOfDay) {
+  if (mode === "time") return dateTime.toFormat(WALL_CLOCK_FORMAT);
+  if (mode === "date")
+    return (isEndOfDay ? dateTime.endOf("day") : dateTime.startOf("day")).toMillis();
+  return dateTime.startOf("minute").toMillis();
+}
+
+/** Copies only the picked part, so that choosing a date never shifts the wall-clock time. */
+export function applyPickedPart(dateTime, part, pickedDate) {
+  const { year, month, day, hour, minute } = DateTime.fromJSDate(pickedDate, {
+    zone: dateTime.zone,
+  });
+  return dateTime.set(part === "date" ? { year, month, day } : { hour, minute });
+}
+
+export function formatValue(value, mode, zone) {
+  if (!value) return "";
+  const dateTime = parseValue(value, mode, zone);
+  if (mode === "time") return formatTime(dateTime.toMillis(), zone);
+  if (mode === "date")
+    return dateTime.setLocale("en-US").toLocaleString(DateTime.DATE_MED_WITH_WEEKDAY);
+  const text = formatDateTime(value, zone);
+  return text[0].toUpperCase() + text.slice(1);
+}

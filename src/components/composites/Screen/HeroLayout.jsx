@@ -1,0 +1,36 @@
+import { View } from "react-native";
+import { KeyboardAwareScrollView } from "react-native-keyboard-controller";
+import { useThemedStyles } from "../../../utils/useThemedStyles";
+import Gradient from "../../primitives/Gradient";
+import { createStyles, getSideInsetStyle } from "./styles";
+import { useScreenInsets } from "./useScreenInsets";
+import { useScrollProps } from "./useScrollProps";
+
+/** The hero scrolls with the panel, so that a small phone keeps the form above the keyboard. */
+export default function HeroLayout({ header, hero, banner, maxWidth, children }) {
+  const styles = useThemedStyles(createStyles);
+  const insets = useScreenInsets();
+  const sideInsetStyle = getSideInsetStyle(insets);
+  return (
+    <View style={styles.heroScreen}>
+      <KeyboardAwareScrollView
+        {...useScrollProps()}
+        bounces={false}
+        contentContainerStyle={styles.heroScroll}
+      >
+        <Gradient>
+          {header}
+          <View style={sideInsetStyle}>
+            <View style={[styles.column, styles.heroContent, { maxWidth }]}>{hero}</View>
+          </View>
+        </Gradient>
+        <View style={[styles.heroPanel, { paddingBottom: insets.bottom }]}>
+          {banner}
+          <View style={sideInsetStyle}>
+            <View style={[styles.column, styles.heroPanelContent, { maxWidth }]}>{children}</View>
+          </View>
+        </View>
+      </KeyboardAwareScrollView>
+    </View>
+  );
+}

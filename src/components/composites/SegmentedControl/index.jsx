@@ -1,0 +1,60 @@
+import { View } from "react-native";
+import { useThemedStyles } from "../../../utils/useThemedStyles";
+import Text from "../../primitives/Text";
+import Touchable from "../../primitives/Touchable";
+
+export default function SegmentedControl({ label, options, value, onChange }) {
+  const styles = useThemedStyles(createStyles);
+  return (
+    <View role="tablist" aria-label={label} style={styles.track}>
+      {options.map((option) => {
+        const isSelected = option.value === value;
+        return (
+          <Touchable
+            key={option.value}
+            feedback="opacity"
+            role="tab"
+            aria-label={option.count ? `${option.label}, ${option.count}` : option.label}
+            aria-selected={isSelected}
+            onPress={() => onChange(option.value)}
+            style={[styles.target, { minWidth: `${Math.floor(100 / options.length)}%` }]}
+          >
+            <View style={[styles.segment, isSelected && styles.selectedSegment]}>
+              <Text
+                variant="label"
+                align="center"
+                tone={isSelected ? "default" : "secondary"}
+                style={styles.label}
+              >
+                {option.count ? `${option.label} ${option.count}` : option.label}
+              </Text>
+            </View>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+function createStyles({ colors, dark, radius, sizes, spacing }) {
+  return {
+    track: {
+      flexDirection: "row",
+      flexWrap: "wrap",
+      borderRadius: radius.control,
+      backgroundColor: dark ? colors.surface : colors.border,
+    },
+    target: { flexGrow: 1, minHeight: sizes.touchTarget, padding: 3 },
+    segment: {
+      flexGrow: 1,
+      justifyContent: "center",
+      padding: spacing.xs,
+      borderRadius: radius.control - 3,
+    },
+    selectedSegment: {
+      backgroundColor: dark ? colors.border : colors.surface,
+      boxShadow: `0 1px 3px ${colors.shadow}`,
+    },
+    label: { fontSize: 14 },
+  };
+}

@@ -1,0 +1,39 @@
+import { StyleSheet } from "react-native";
+import { Portal, Snackbar } from "react-native-paper";
+import { useDispatch, useSelector } from "react-redux";
+import { hideSnackbar } from "../../../store/overlaySlice";
+import { radius, sizes } from "../../../utils/theme";
+import { useAnnouncement } from "../../../utils/useAnnouncement";
+
+const VISIBLE_DURATION_MS = 3500;
+// Clears the tab bar and a one-button footer; Snackbar adds the bottom inset itself.
+const BOTTOM_OFFSET = 68;
+
+export default function SnackbarHost() {
+  const dispatch = useDispatch();
+  const snackbar = useSelector((state) => state.overlay.snackbar);
+  useAnnouncement(snackbar?.message);
+
+  if (!snackbar) return null;
+  return (
+    // A new portal mounts above every open sheet, and restarts the timer.
+    <Portal key={snackbar.id}>
+      <Snackbar
+        visible
+        duration={VISIBLE_DURATION_MS}
+        onDismiss={() => dispatch(hideSnackbar())}
+        pointerEvents="none"
+        accessibilityLiveRegion="none"
+        wrapperStyle={styles.wrapper}
+        style={styles.snackbar}
+      >
+        {snackbar.message}
+      </Snackbar>
+    </Portal>
+  );
+}
+
+const styles = StyleSheet.create({
+  wrapper: { bottom: BOTTOM_OFFSET, maxWidth: sizes.dialogWidth, alignSelf: "center" },
+  snackbar: { borderRadius: radius.control },
+});

@@ -1,0 +1,63 @@
+import { StyleSheet, View } from "react-native";
+import { sizes } from "../../../utils/theme";
+import { useAppTheme } from "../../../utils/useAppTheme";
+import Icon from "../../primitives/Icon";
+import Row from "../../primitives/Row";
+import Text from "../../primitives/Text";
+import Touchable from "../../primitives/Touchable";
+
+function Stat({ value, label, icon, onPress, hint, onGradient, minWidth }) {
+  const { colors } = useAppTheme();
+  const style = [styles.stat, { minWidth, alignItems: onGradient ? "flex-start" : "center" }];
+  const accessibleLabel = icon === "star" ? `${value} stars, ${label}` : `${value} ${label}`;
+  const content = (
+    <>
+      <Row gap="xs">
+        <Text variant="title" tone={onGradient ? "onGradient" : "default"}>
+          {value}
+        </Text>
+        {icon ? (
+          <Icon name={icon} size={18} color={onGradient ? colors.gradientStar : colors.star} />
+        ) : null}
+      </Row>
+      <Text
+        variant={onGradient ? "small" : "caption"}
+        weight="regular"
+        tone={onGradient ? "onGradient" : "secondary"}
+      >
+        {label}
+      </Text>
+    </>
+  );
+  if (!onPress) {
+    return (
+      <View accessible role="group" aria-label={accessibleLabel} style={style}>
+        {content}
+      </View>
+    );
+  }
+  return (
+    <Touchable
+      feedback="opacity"
+      aria-label={accessibleLabel}
+      accessibilityHint={hint}
+      onPress={onPress}
+      style={style}
+    >
+      {content}
+    </Touchable>
+  );
+}
+
+export default function StatRow({ stats, onGradient = false }) {
+  const minWidth = `${Math.floor(72 / stats.length)}%`;
+  return (
+    <Row wrap gap="sm" align="flex-start">
+      {stats.map((stat) => (
+        <Stat key={stat.label} onGradient={onGradient} minWidth={minWidth} {...stat} />
+      ))}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({ stat: { flexGrow: 1, minHeight: sizes.touchTarget } });

@@ -1,0 +1,15 @@
+import { useWindowDimensions } from "react-native";
+import { breakpoints } from "./theme";
+
+const LARGE_FONT_SCALE = 1.4;
+
+export function useLayout() {
+  const { width, height, fontScale } = useWindowDimensions();
+  return {
+    width,
+    height,
+    isTablet: width >= breakpoints.tablet,
+    isSplit: width >= breakpoints.split,
+    isLargeText: fontScale >= LARGE_FONT_SCALE,
+  };
+}

@@ -1,0 +1,75 @@
+import { zodResolver } from "@hookform/resolvers/zod";
+import { useCallback, useEffect, useRef, useState } from "react";
+import { useForm } from "react-hook-form";
+import { useAccount } from "../store/hooks/useAccount";
+
+/** Validates the operation's input, but returns the values as typed: the server parses them. */
+function createResolver({ schema, toInput, businessId }) {
+  const resolveInput = zodResolver(schema);
+  // `execute` adds businessId, so a schema that requires it has to see it here too.
+  const scope = schema.shape?.businessId ? { businessId } : {};
+  return async (values, context, options) => {
+    const { errors } = await resolveInput({ ...scope, ...toInput(values) }, context, options);
+    return { values: Object.keys(errors).length === 0 ? values : {}, errors };
+  };
+}
+
+/**
+ * A react-hook-form form that submits to a `useOperation` result. Returns the `useForm` result
+ * plus `submit` and `operation`; pass it to `Form`, `FormNotice` and `FormSubmitButton`.
+ */
+export function useOperationForm({
+  operation,
+  schema,
+  defaultValues,
+  toInput = (values) => values,
+  onSuccess,
+  successMessage,
+  clearOnSuccess = false,
+}) {
+  const { businessId } = useAccount();
+  const form = useForm({
+    defaultValues,
+    resolver: createResolver({ schema, toInput, businessId }),
+  });
+  const { setError, formState } = form;
+  const { isDirty } = formState;
+  const [fieldNames, setFieldNames] = useState([]);
+  // `onSuccess` may navigate before the reset form has rendered, while `isDirty` is still true.
+  const isSavedRef = useRef(false);
+
+  useEffect(() => {
+    isSavedRef.current = false;
+  }, [isDirty]);
+
+  useEffect(() => {
+    const { fieldName, message } = operation.error ?? {};
+    if (fieldName) setError(fieldName, { type: "server", message }, { shouldFocus: true });
+  }, [operation.error, setError]);
+
+  const registerFieldName = useCallback((name) => {
+    setFieldNames((names) => [...names, name]);
+    return () => setFieldNames((names) => names.filter((otherName) => otherName !== name));
+  }, []);
+
+  function executeOperation(values) {
+    return operation.execute(toInput(values), {
+      successMessage,
+      onSuccess: (result) => {
+        isSavedRef.current = true;
+        form.reset(clearOnSuccess ? defaultValues : values);
+        onSuccess?.(result, values);
+      },
+    });
+  }
+
+  async function submit() {
+    // The return key reaches this function even while the submit button is disabled.
+    if (operation.blocker || operation.isPending) return;
+    await form.handleSubmit(executeOperation)();
+  }
+
+  const hasUnsavedChanges = () => isDirty && !isSavedRef.current;
+
+  return { ...form, operation, submit, isDirty, hasUnsavedChanges, fieldNames, registerFieldName };
+}
