@@ -1,9 +1,10 @@
 import { createDevBackend } from "../backend/createDevBackend.js";
 import { seedBusinesses } from "./businesses.js";
+import { seedCustomers } from "./customers.js";
 import { createDemoContext } from "./demoContext.js";
 
 // Steps run in order and write through the real operations, so every total is consistent.
-const steps = [seedBusinesses];
+const steps = [seedBusinesses, seedCustomers];
 
 // `node dev/seed/index.js seedContent` runs only the named steps on a running backend.
 const stepNames = process.argv.slice(2);

@@ -3,6 +3,9 @@
 const INVISIBLE_CHARACTERS = /[\u00AD\u200B\u200E\u200F\u202A-\u202E\u2060-\u2069\uFEFF\p{Cs}]/gu;
 const CONTROL_CHARACTERS_EXCEPT_LINE_FEED = /(?!\n)\p{Cc}/gu;
 
+// Letters whose accent or ligature Unicode normalization does not separate.
+const BASE_LETTERS = { ø: "o", ł: "l", đ: "d", ı: "i", ß: "ss", æ: "ae", œ: "oe" };
+
 export function cleanMultilineText(text) {
   return text
     .replace(INVISIBLE_CHARACTERS, "")
@@ -21,6 +24,7 @@ export function foldText(text) {
   return cleanSingleLineText(text)
     .normalize("NFKD")
     .toLowerCase()
+    .replace(/[øłđıßæœ]/g, (letter) => BASE_LETTERS[letter])
     .replace(/[\u0300-\u036F'’ʼ`]/g, "")
     .replace(/[^\p{L}\p{M}\p{N}]+/gu, " ")
     .trim();

@@ -1,0 +1,91 @@
+import { maxBy, sumBy } from "es-toolkit";
+import { queryDocuments } from "../core/documents.js";
+import {
+  createRecord,
+  deleteRecord,
+  findRecord,
+  getCollection,
+  updateRecord,
+} from "../core/records.js";
+
+// A tally is a `referrers` record. It counts the answers whose `referrerKey` is its id, so that a
+// ranking is one ordered query.
+
+/** Returns the fields that a tally copies from the referring customer. */
+export function buildTallyIdentity(referrer) {
+  return {
+    referrerCustomerId: referrer.id,
+    referrerName: referrer.name,
+    isErased: referrer.erased,
+    lastThankedAt: referrer.lastThankedAt ?? null,
+  };
+}
+
+function buildEmptyTally(answer, referrer) {
+  const identity = answer.referrerCustomerId
+    ? buildTallyIdentity(referrer)
+    : buildTallyIdentity({ id: null, name: answer.referrerText, erased: false });
+  return { id: answer.referrerKey, ...identity, allTimeCount: 0, recentCount: 0 };
+}
+
+function countRecentAnswers(answers) {
+  return sumBy(answers, ({ isRecent }) => Number(isRecent));
+}
+
+/** Returns the time of the newest answer that stays in `tally`, or null if none stays. */
+async function findRemainingAnswerTime(scope, tally, removedAnswers) {
+  if (tally.allTimeCount === removedAnswers.length) return null;
+  if (removedAnswers.every(({ answeredAt }) => answeredAt < tally.lastAnsweredAt)) {
+    return tally.lastAnsweredAt;
+  }
+  const query = getCollection(scope, "referralAnswers")
+    .where("referrerKey", "==", tally.id)
+    .orderBy("answeredAt", "desc")
+    .limit(removedAnswers.length + 1);
+  const removedIds = new Set(removedAnswers.map(({ id }) => id));
+  const answers = await queryDocuments(scope, query);
+  return answers.find(({ id }) => !removedIds.has(id)).answeredAt;
+}
+
+async function updateTally(scope, referrerKey, { removedAnswers, addedAnswers, referrer }) {
+  const storedTally = await findRecord(scope, "referrers", referrerKey);
+  const tally = storedTally ?? buildEmptyTally(addedAnswers[0], referrer);
+  const allTimeCount = tally.allTimeCount + addedAnswers.length - removedAnswers.length;
+  if (allTimeCount === 0) {
+    deleteRecord(scope, "referrers", tally);
+    return;
+  }
+  const answerTimes = [
+    await findRemainingAnswerTime(scope, tally, removedAnswers),
+    ...addedAnswers.map(({ answeredAt }) => answeredAt),
+  ];
+  const counts = {
+    allTimeCount,
+    recentCount:
+      tally.recentCount + countRecentAnswers(addedAnswers) - countRecentAnswers(removedAnswers),
+    lastAnsweredAt: maxBy(answerTimes, Number),
+  };
+  if (storedTally) updateRecord(scope, "referrers", tally, counts);
+  else createRecord(scope, "referrers", { ...tally, ...counts });
+}
+
+/**
+ * Uncounts `removedAnswers` and counts `addedAnswers`; a changed answer is in both. `referrer` is
+ * the customer whom added answers newly name. Call it once per transaction, since a second call
+ * would not see the first one's writes.
+ */
+export async function updateTallies(scope, { removedAnswers = [], addedAnswers = [], referrer }) {
+  const referrerKeys = new Set(
+    [...removedAnswers, ...addedAnswers].map(({ referrerKey }) => referrerKey),
+  );
+  await Promise.all(
+    [...referrerKeys].map((referrerKey) => {
+      const hasKey = (answer) => answer.referrerKey === referrerKey;
+      return updateTally(scope, referrerKey, {
+        removedAnswers: removedAnswers.filter(hasKey),
+        addedAnswers: addedAnswers.filter(hasKey),
+        referrer,
+      });
+    }),
+  );
+}
