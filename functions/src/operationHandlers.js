@@ -1,8 +1,14 @@
+import { accountHandlers } from "./accounts/operations.js";
 import { businessHandlers } from "./businesses/operations.js";
+import { contentHandlers } from "./content/operations.js";
+import { followerHandlers } from "./followers/operations.js";
 import { customerHandlers } from "./customers/operations.js";
 
 /** Maps each name in `operationContracts` to its handler. */
 export const operationHandlers = {
+  ...accountHandlers,
   ...businessHandlers,
+  ...contentHandlers,
   ...customerHandlers,
+  ...followerHandlers,
 };

@@ -1,5 +1,8 @@
+import { endDueContent, publishDueContent } from "./content/jobs.js";
+import { resumeFanOutJobs } from "./followers/notifyFollowers.js";
+
 /** Each job takes `services`, claims its work in transactions and is safe to run concurrently. */
-const jobs = [];
+const jobs = [publishDueContent, endDueContent, resumeFanOutJobs];
 
 /** Runs every job, also when one fails, and then throws the failures. */
 export async function runScheduledJobs(services) {

@@ -1,4 +1,7 @@
+import { accountContracts } from "./operations/accounts.js";
 import { businessContracts } from "./operations/businesses.js";
+import { contentContracts } from "./operations/content.js";
+import { followerContracts } from "./operations/followers.js";
 import { customerContracts } from "./operations/customers.js";
 
 /**
@@ -8,9 +11,12 @@ import { customerContracts } from "./operations/customers.js";
  * - `requiresSubscription`: true if an inactive subscription blocks the operation.
  * - `mode`: by default the handler runs in one transaction with the idempotency record. A "query"
  *   handler only reads. A "bulk" handler runs its own transactions, is safe to repeat and gets the
- *   long timeout.
+ *   long timeout. A "standalone" handler does the same within the default timeout.
  */
 export const operationContracts = {
+  ...accountContracts,
   ...businessContracts,
+  ...contentContracts,
   ...customerContracts,
+  ...followerContracts,
 };

@@ -1,0 +1,41 @@
+import { runBusinessTransaction } from "../core/businessScope.js";
+import { queryDocuments } from "../core/documents.js";
+import { deleteRecord, findRecord, getCollection, updateRecord } from "../core/records.js";
+import { deleteFanOutJob } from "../followers/fanOutJobs.js";
+import { deleteImage } from "../images/images.js";
+
+const CHUNK_SIZE = 100;
+
+/** Declines up to `CHUNK_SIZE` pending redemptions. Returns true if no more remain. */
+async function declinePendingRedemptions(scope, contentId) {
+  const query = getCollection(scope, "redemptions")
+    .where("contentId", "==", contentId)
+    .where("status", "==", "pending")
+    .limit(CHUNK_SIZE);
+  const redemptions = await queryDocuments(scope, query);
+  for (const redemption of redemptions) {
+    updateRecord(scope, "redemptions", redemption, { status: "declined" });
+  }
+  return redemptions.length < CHUNK_SIZE;
+}
+
+/** Returns true once the item is gone. */
+async function runDeletionChunk(scope, contentId) {
+  const content = await findRecord(scope, "content", contentId);
+  if (!content) return true;
+  if (content.type === "deal" && !(await declinePendingRedemptions(scope, contentId))) return false;
+  if (content.photoImageId) deleteImage(scope, content.photoImageId);
+  deleteFanOutJob(scope, contentId);
+  deleteRecord(scope, "content", content);
+  return true;
+}
+
+/** The item goes with the last chunk, so no pending redemption ever outlives its deal. */
+export async function deleteContent({ services, business, input }) {
+  let isDeleted = false;
+  while (!isDeleted) {
+    isDeleted = await runBusinessTransaction(services, business.id, (scope) =>
+      runDeletionChunk(scope, input.contentId),
+    );
+  }
+}

@@ -1,0 +1,44 @@
+import { logger } from "firebase-functions";
+import { getDocuments, queryDocuments } from "../core/documents.js";
+import { getCollection } from "../core/records.js";
+import { renderEmail } from "../mail/renderEmail.js";
+import { getUserReference } from "../users/userRecords.js";
+
+async function getOwnerUsers(scope) {
+  const query = getCollection(scope, "memberships")
+    .where("role", "==", "owner")
+    .where("status", "==", "active");
+  const memberships = await queryDocuments(scope, query);
+  const references = memberships.map(({ userId }) => getUserReference(scope, userId));
+  return (await getDocuments(scope, references)).filter(Boolean);
+}
+
+/** Tells every owner, after the commit, that `content` was not published. */
+export async function notifyOwnersOfHold(scope, content) {
+  const { services, business, transaction } = scope;
+  const owners = await getOwnerUsers(scope);
+  const title = `“${content.title}” is on hold`;
+  const body = `It didn’t go live because the subscription for ${business.name} isn’t active. Restart the subscription, then open Posts and tap Publish now.`;
+  const notification = {
+    id: `content-held-${content.id}`,
+    kind: "content_held",
+    title,
+    body,
+    businessId: business.id,
+    businessName: business.name,
+    refId: content.id,
+  };
+  const email = { subject: title, ...renderEmail({ heading: title, paragraphs: [body] }) };
+
+  transaction.afterCommit(async () => {
+    const sends = owners.flatMap((owner) => [
+      services.pushService.send(owner.id, notification),
+      owner.email && services.mailer.send({ ...email, to: owner.email }),
+    ]);
+    // The hold is stored and Home shows it, so a failed notice does not fail the job.
+    for (const { status, reason } of await Promise.allSettled(sends)) {
+      if (status === "rejected")
+        logger.error(`Hold notice failed: contentId=${content.id}`, reason);
+    }
+  });
+}
