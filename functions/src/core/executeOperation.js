@@ -76,16 +76,16 @@ async function runHandler(scope, { operationName, userId, idempotencyReference }
 /**
  * Authenticates, validates, checks access and subscription, applies the idempotency key and calls
  * the handler with the scope `{ services, now, input, user, business, membership }`. The scope also
- * has `transaction` in the default mode, and `idempotencyKey` otherwise.
+ * has `transaction` in the default mode, and `idempotencyKey` and `clientAddress` otherwise.
  */
-export async function executeOperation(services, { userId, data }) {
+export async function executeOperation(services, { userId, data, clientAddress }) {
   if (!userId) throw createSignedOutRefusal();
   const { operationName, input: rawInput, idempotencyKey } = parseInput(requestSchema, data);
   const contract = operationContracts[operationName];
   const input = parseInput(contract.schema, rawInput ?? {});
 
   if (contract.mode) {
-    const scope = { services, input, idempotencyKey, now: services.clock.getNow() };
+    const scope = { services, input, idempotencyKey, clientAddress, now: services.clock.getNow() };
     return runHandler(scope, { operationName, userId });
   }
   const idempotencyReference =

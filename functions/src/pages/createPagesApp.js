@@ -1,12 +1,13 @@
 import compression from "compression";
 import express from "express";
 import { logger } from "firebase-functions";
+import { createBillingRouter } from "../billing/router.js";
 import { isRefusal } from "../core/refusals.js";
 import { createImageRouter } from "../images/router.js";
 
 const MAX_BODY_BYTES = 64 * 1024;
 
-const routerFactories = [createImageRouter];
+const routerFactories = [createImageRouter, createBillingRouter];
 
 function handleError(error, request, response, _next) {
   if (!isRefusal(error)) logger.error(`Page request failed: method=${request.method}`, error);

@@ -6,6 +6,7 @@ const environmentSchema = z.object({
   PAGES_BASE_URL: z.url({ protocol: /^https$/ }),
   MAIL_FROM_ADDRESS: z.email(),
   TRUSTED_PROXY_COUNT: z.coerce.number().int().min(1).default(1),
+  MAX_CODES_PER_ADDRESS: z.coerce.number().int().min(1).default(20),
   SMS_GATEWAY_URL: z
     .url({ protocol: /^https$/ })
     .or(z.literal(""))
@@ -27,6 +28,7 @@ export function parseSettings(environment) {
     pagesBaseUrl: data.PAGES_BASE_URL.replace(/\/$/, ""),
     mailFromAddress: data.MAIL_FROM_ADDRESS,
     trustedProxyCount: data.TRUSTED_PROXY_COUNT,
+    maxCodesPerAddress: data.MAX_CODES_PER_ADDRESS,
     smsGateway: data.SMS_GATEWAY_URL
       ? { url: data.SMS_GATEWAY_URL, token: data.SMS_GATEWAY_TOKEN }
       : null,
