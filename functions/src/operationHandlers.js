@@ -1,3 +1,4 @@
+import { problemReportHandlers } from "./problemReports/operations.js";
 import { accountHandlers } from "./accounts/operations.js";
 import { businessHandlers } from "./businesses/operations.js";
 import { contentHandlers } from "./content/operations.js";
@@ -10,5 +11,6 @@ export const operationHandlers = {
   ...businessHandlers,
   ...contentHandlers,
   ...customerHandlers,
+  ...problemReportHandlers,
   ...followerHandlers,
 };

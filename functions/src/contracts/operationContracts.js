@@ -1,3 +1,4 @@
+import { problemReportContracts } from "./operations/problemReports.js";
 import { accountContracts } from "./operations/accounts.js";
 import { businessContracts } from "./operations/businesses.js";
 import { contentContracts } from "./operations/content.js";
@@ -18,5 +19,6 @@ export const operationContracts = {
   ...businessContracts,
   ...contentContracts,
   ...customerContracts,
+  ...problemReportContracts,
   ...followerContracts,
 };

@@ -1,0 +1,60 @@
+import { onAuthStateChanged } from "firebase/auth";
+import { disableNetwork, enableNetwork } from "firebase/firestore";
+import { useEffect } from "react";
+import { AppState } from "react-native";
+import { useStore } from "react-redux";
+import { useServices } from "../../services/ServicesContext";
+import { updateConnection } from "../connectionSlice";
+import { discardProblemReport } from "../reportQueueThunks";
+import { changeUser } from "../sessionSlice";
+
+function applyAuthUser(store, authUser) {
+  const userId = authUser?.uid ?? null;
+  const { session, reportQueue } = store.getState();
+  if (userId !== session.userId) {
+    // Reports written while signed out stay queued; a user's own must not be sent as another's.
+    if (session.userId) {
+      reportQueue.forEach(({ reportId }) => store.dispatch(discardProblemReport(reportId)));
+    }
+    store.dispatch(changeUser({ userId }));
+    store.persistor.flush();
+  }
+  store.dispatch(updateConnection({ isAuthenticated: userId !== null }));
+}
+
+/** Mirrors Firebase Auth and the network into the store, and keeps Firestore connected. */
+export function useConnectionSync() {
+  const { firebase, network } = useServices();
+  const store = useStore();
+
+  useEffect(
+    () => onAuthStateChanged(firebase.auth, (authUser) => applyAuthUser(store, authUser)),
+    [firebase, store],
+  );
+
+  useEffect(
+    () =>
+      network.subscribe((hasNetwork) => {
+        store.dispatch(updateConnection({ hasNetwork }));
+        // Enabling the network also resets the SDK's reconnect backoff.
+        (hasNetwork ? enableNetwork : disableNetwork)(firebase.firestore);
+      }),
+    [firebase, network, store],
+  );
+
+  useEffect(() => {
+    let wasInBackground = false;
+    const subscription = AppState.addEventListener("change", (appState) => {
+      if (appState === "background") {
+        wasInBackground = true;
+        store.persistor.flush();
+      } else if (appState === "active" && wasInBackground) {
+        wasInBackground = false;
+        // Listeners can stall after the app was suspended, so the connection is reopened.
+        disableNetwork(firebase.firestore);
+        if (store.getState().connection.hasNetwork) enableNetwork(firebase.firestore);
+      }
+    });
+    return () => subscription.remove();
+  }, [firebase, store]);
+}

@@ -1,0 +1,6 @@
+import { useSelector } from "react-redux";
+import { selectIsOnline } from "../connectionSlice";
+
+export function useIsOnline() {
+  return useSelector(selectIsOnline);
+}

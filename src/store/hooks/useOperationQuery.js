@@ -1,0 +1,46 @@
+import { useCallback, useEffect, useState } from "react";
+import { useDispatch, useSelector } from "react-redux";
+import { operationContracts } from "sentby-functions/contracts/operationContracts.js";
+import { useServices } from "../../services/ServicesContext";
+import { callOperation } from "../callFunction";
+import { selectCanRead } from "../connectionSlice";
+import { getReadStatus } from "../getReadStatus";
+import { saveResult } from "../savedDataSlice";
+import { useAccount } from "./useAccount";
+import { useIsOnline } from "./useIsOnline";
+
+/**
+ * Calls the read-only `operationName` on mount, on reconnect and on `retry`, unless `input` is
+ * null, and returns its saved result meanwhile. A member operation gets the current `businessId`.
+ */
+export function useOperationQuery(operationName, input) {
+  const services = useServices();
+  const dispatch = useDispatch();
+  const { businessId } = useAccount();
+  const isOnline = useIsOnline();
+  const canRead = useSelector(selectCanRead);
+  const [attemptNumber, setAttemptNumber] = useState(0);
+  const [error, setError] = useState(null);
+
+  const isMemberOperation = operationContracts[operationName].access !== "signedIn";
+  const inputJson = input && JSON.stringify(isMemberOperation ? { businessId, ...input } : input);
+  const resultKey = `${operationName}:${inputJson}`;
+  const result = useSelector(({ savedData }) => savedData.results[resultKey]);
+
+  useEffect(() => {
+    if (!inputJson || !canRead) return undefined;
+    let isCurrent = true;
+    callOperation(services, operationName, JSON.parse(inputJson)).then(
+      (data) => isCurrent && dispatch(saveResult({ resultKey, data, savedAt: Date.now() })),
+      (requestError) => isCurrent && setError(requestError),
+    );
+    return () => {
+      isCurrent = false;
+      setError(null);
+    };
+  }, [services, dispatch, operationName, inputJson, resultKey, canRead, attemptNumber]);
+
+  const retry = useCallback(() => setAttemptNumber((number) => number + 1), []);
+  const status = getReadStatus({ hasData: result !== undefined, error, isOnline });
+  return { data: result?.data ?? null, status, error, retry, savedAt: result?.savedAt };
+}
