@@ -4,6 +4,7 @@ import { businessHandlers } from "./businesses/operations.js";
 import { contentHandlers } from "./content/operations.js";
 import { followerHandlers } from "./followers/operations.js";
 import { customerHandlers } from "./customers/operations.js";
+import { reviewHandlers } from "./reviews/operations.js";
 
 /** Maps each name in `operationContracts` to its handler. */
 export const operationHandlers = {
@@ -13,4 +14,5 @@ export const operationHandlers = {
   ...customerHandlers,
   ...problemReportHandlers,
   ...followerHandlers,
+  ...reviewHandlers,
 };

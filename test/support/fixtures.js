@@ -1,5 +1,7 @@
 import { randomUUID } from "node:crypto";
 import { createPermissions } from "sentby-functions/contracts/access.js";
+import { runBusinessTransaction } from "sentby-functions/core/businessScope.js";
+import { createReview } from "sentby-functions/reviews/createReview.js";
 import { buildActiveMembership } from "sentby-functions/team/membershipRecords.js";
 
 export const BUSINESS_INPUT = {
@@ -44,6 +46,16 @@ export function createFixtures(backend) {
       async addCustomer(input) {
         const { customerId } = await owner.createCustomer(input);
         return getRecord("customers", customerId);
+      },
+
+      /** Stores a review without a request and returns it. Without `customer`, it creates one. */
+      async addReview({ customer, customerName = "Dana Reyes", stars = 5, text = null } = {}) {
+        const customerId =
+          customer?.id ?? (await owner.createCustomer({ name: customerName })).customerId;
+        const reviewer = await getRecord("customers", customerId);
+        return runBusinessTransaction(backend.services, businessId, (scope) =>
+          createReview(scope, { customer: reviewer, stars, text }),
+        );
       },
 
       /** Adds an active member without an invitation and returns the member's client. */

@@ -21,3 +21,11 @@ export function getPublicName(name) {
   const lastInitial = otherNames.map(getInitial).filter(Boolean).pop();
   return lastInitial ? `${firstName} ${lastInitial}.` : firstName;
 }
+
+const AVATAR_TONES = ["primary", "success", "warning"];
+
+/** Returns the color tone of the initials of `name`, which is the same on every screen. */
+export function getAvatarTone(name) {
+  const checksum = [...(name ?? "")].reduce((sum, character) => sum + character.codePointAt(0), 0);
+  return AVATAR_TONES[checksum % AVATAR_TONES.length];
+}

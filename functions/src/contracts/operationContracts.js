@@ -4,6 +4,7 @@ import { businessContracts } from "./operations/businesses.js";
 import { contentContracts } from "./operations/content.js";
 import { followerContracts } from "./operations/followers.js";
 import { customerContracts } from "./operations/customers.js";
+import { reviewContracts } from "./operations/reviews.js";
 
 /**
  * Maps the name of every operation of `executeOperation` to its contract:
@@ -21,4 +22,5 @@ export const operationContracts = {
   ...customerContracts,
   ...problemReportContracts,
   ...followerContracts,
+  ...reviewContracts,
 };

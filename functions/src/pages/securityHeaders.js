@@ -1,0 +1,44 @@
+import helmet from "helmet";
+import { pageStylesheet, reportOpenedScript, widgetStylesheet } from "./inlineAssets.js";
+
+function getPagesOrigin(request) {
+  return new URL(request.app.locals.services.settings.pagesBaseUrl).origin;
+}
+
+const ownSources = ["'self'", getPagesOrigin];
+const denyingDirectives = { defaultSrc: "'none'", baseUri: "'none'", formAction: "'none'" };
+
+export const setSecurityHeaders = helmet({
+  contentSecurityPolicy: {
+    useDefaults: false,
+    directives: {
+      ...denyingDirectives,
+      styleSrc: pageStylesheet.policySource,
+      scriptSrc: reportOpenedScript.policySource,
+      imgSrc: ownSources,
+      connectSrc: ownSources,
+      formAction: ownSources,
+      frameAncestors: "'none'",
+    },
+  },
+  referrerPolicy: { policy: "no-referrer" },
+  xFrameOptions: { action: "deny" },
+});
+
+const setWidgetPolicy = helmet.contentSecurityPolicy({
+  useDefaults: false,
+  directives: { ...denyingDirectives, styleSrc: widgetStylesheet.policySource },
+});
+
+/** Replaces the headers that forbid framing. The widget has no script and no form to abuse. */
+export function setWidgetHeaders(request, response, next) {
+  response.removeHeader("X-Frame-Options");
+  response.set("Cross-Origin-Resource-Policy", "cross-origin");
+  setWidgetPolicy(request, response, next);
+}
+
+/** For a page whose URL is a secret or whose content is personal. */
+export function setTokenPageHeaders(request, response, next) {
+  response.set({ "Cache-Control": "no-store", "X-Robots-Tag": "noindex, nofollow" });
+  next();
+}
