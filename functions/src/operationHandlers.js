@@ -3,6 +3,7 @@ import { accountHandlers } from "./accounts/operations.js";
 import { businessHandlers } from "./businesses/operations.js";
 import { contentHandlers } from "./content/operations.js";
 import { followerHandlers } from "./followers/operations.js";
+import { requestHandlers } from "./requests/operations.js";
 import { customerHandlers } from "./customers/operations.js";
 import { reviewHandlers } from "./reviews/operations.js";
 
@@ -12,6 +13,7 @@ export const operationHandlers = {
   ...businessHandlers,
   ...contentHandlers,
   ...customerHandlers,
+  ...requestHandlers,
   ...problemReportHandlers,
   ...followerHandlers,
   ...reviewHandlers,

@@ -1,8 +1,9 @@
 import { endDueContent, publishDueContent } from "./content/jobs.js";
 import { resumeFanOutJobs } from "./followers/notifyFollowers.js";
+import { settleDueRequests } from "./requests/jobs.js";
 
 /** Each job takes `services`, claims its work in transactions and is safe to run concurrently. */
-const jobs = [publishDueContent, endDueContent, resumeFanOutJobs];
+const jobs = [settleDueRequests, publishDueContent, endDueContent, resumeFanOutJobs];
 
 /** Runs every job, also when one fails, and then throws the failures. */
 export async function runScheduledJobs(services) {

@@ -3,6 +3,7 @@ import { accountContracts } from "./operations/accounts.js";
 import { businessContracts } from "./operations/businesses.js";
 import { contentContracts } from "./operations/content.js";
 import { followerContracts } from "./operations/followers.js";
+import { requestContracts } from "./operations/requests.js";
 import { customerContracts } from "./operations/customers.js";
 import { reviewContracts } from "./operations/reviews.js";
 
@@ -20,6 +21,7 @@ export const operationContracts = {
   ...businessContracts,
   ...contentContracts,
   ...customerContracts,
+  ...requestContracts,
   ...problemReportContracts,
   ...followerContracts,
   ...reviewContracts,

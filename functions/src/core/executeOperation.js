@@ -61,7 +61,7 @@ async function runHandler(scope, { operationName, userId, idempotencyReference }
   // Replay precedes the access check, since the first call may itself have ended the access.
   if (idempotencyRecord?.deleteAt > now) return JSON.parse(idempotencyRecord.resultJson);
 
-  const handlerScope = { ...scope, ...documents };
+  const handlerScope = { ...scope, ...documents, idempotencyReference };
   checkAccess(operationContracts[operationName], handlerScope);
   const result = convertDates((await operationHandlers[operationName](handlerScope)) ?? {});
   if (idempotencyReference) {
@@ -76,7 +76,7 @@ async function runHandler(scope, { operationName, userId, idempotencyReference }
 /**
  * Authenticates, validates, checks access and subscription, applies the idempotency key and calls
  * the handler with the scope `{ services, now, input, user, business, membership }`. The scope also
- * has `transaction` in the default mode, and `idempotencyKey` and `clientAddress` otherwise.
+ * has `transaction` and `idempotencyReference` in the default mode, and `idempotencyKey` and `clientAddress` otherwise.
  */
 export async function executeOperation(services, { userId, data, clientAddress }) {
   if (!userId) throw createSignedOutRefusal();

@@ -1,3 +1,5 @@
+import { isUnscannedQrRequest } from "../contracts/reviewRequests.js";
+
 const SUMMARY = "totals/summary";
 
 function listCustomerCounters(customer) {
@@ -14,15 +16,16 @@ function listReviewCounters(review) {
   ];
 }
 
-function listReviewRequestCounters({ channel, status, openedAt, monthKey }) {
-  const wasSent = status !== "failed" && status !== "canceled";
+function listReviewRequestCounters(request) {
+  const { channel, status, openedAt, monthKey, isListed } = request;
+  const wasSent = status !== "failed" && status !== "canceled" && !isUnscannedQrRequest(request);
   const stageNames = [
     wasSent && "sent",
     wasSent && openedAt && "opened",
     status === "completed" && "answered",
   ].filter(Boolean);
   return [
-    ["pending", "opened", "failed"].includes(status) && [SUMMARY, "pendingRequestCount"],
+    isListed && [SUMMARY, "pendingRequestCount"],
     ...stageNames.flatMap((stageName) => [
       [SUMMARY, `requestCounts.${channel}.${stageName}`],
       [`monthlyTotals/${monthKey}`, `requestCounts.${channel}.${stageName}`],
