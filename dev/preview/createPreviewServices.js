@@ -40,21 +40,10 @@ async function downloadFile({ fileName, mimeType, text, base64 }) {
 }
 
 /** The device fakes, backed by the browser wherever it has an equivalent. */
-export function createPreviewServices() {
+function createBrowserFakes() {
   const fakes = createFakeServices();
-
-  const syncNetworkStatus = () => fakes.network.setOnline(navigator.onLine);
-  window.addEventListener("online", syncNetworkStatus);
-  window.addEventListener("offline", syncNetworkStatus);
-  syncNetworkStatus();
-
   return {
     ...fakes,
-    ...createEmulatorServices({
-      host: window.location.hostname,
-      persistence: browserLocalPersistence,
-      openPage,
-    }),
     documents: createFakeDocuments(pickFile),
     files: createFakeFiles(localStorage),
     imagePicker: createFakeImagePicker(imagePicker.pickImage),
@@ -64,4 +53,29 @@ export function createPreviewServices() {
     storage: createFakeStorage(localStorage),
     towns: createTownsService(readTownList),
   };
+}
+
+export function createPreviewServices() {
+  const services = {
+    ...createBrowserFakes(),
+    ...createEmulatorServices({
+      host: window.location.hostname,
+      persistence: browserLocalPersistence,
+      openPage,
+    }),
+  };
+
+  const syncNetworkStatus = () => services.network.setOnline(navigator.onLine);
+  window.addEventListener("online", syncNetworkStatus);
+  window.addEventListener("offline", syncNetworkStatus);
+  syncNetworkStatus();
+  return services;
+}
+
+/** Restores the default of every fake's controls. The network keeps its subscribers. */
+export function resetPreviewServices(services) {
+  Object.assign(services, createBrowserFakes(), { network: services.network });
+  services.network.setOnline(navigator.onLine);
+  services.billingControls.setDelay(0);
+  services.billingControls.setFailure(null);
 }

@@ -1,6 +1,6 @@
 import { createNavigationContainerRef } from "@react-navigation/native";
 import { registerRootComponent } from "expo";
-import { createElement } from "react";
+import { createElement, useEffect, useReducer } from "react";
 
 import App from "../../src/App";
 import { createAppStore } from "../../src/store/createAppStore";
@@ -12,6 +12,20 @@ const store = createAppStore(services);
 const navigationRef = createNavigationContainerRef();
 
 globalThis.previewServices = services;
-globalThis.previewControls = createPreviewControls({ services, store, navigationRef });
 
-registerRootComponent(() => createElement(App, { services, store, navigationRef }));
+function PreviewApp() {
+  const [mountCount, remountApp] = useReducer((count) => count + 1, 0);
+
+  useEffect(() => {
+    globalThis.previewControls = createPreviewControls({
+      services,
+      store,
+      navigationRef,
+      remountApp,
+    });
+  }, []);
+
+  return createElement(App, { key: mountCount, services, store, navigationRef });
+}
+
+registerRootComponent(PreviewApp);

@@ -1,4 +1,3 @@
-// eslint-disable-next-line import/named -- Only the React Native build of firebase/auth exports it.
 import { getReactNativePersistence } from "firebase/auth";
 
 import { createSecureStorage } from "./createSecureStorage";
