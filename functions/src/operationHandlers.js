@@ -5,6 +5,7 @@ import { contentHandlers } from "./content/operations.js";
 import { followerHandlers } from "./followers/operations.js";
 import { requestHandlers } from "./requests/operations.js";
 import { customerHandlers } from "./customers/operations.js";
+import { referralHandlers } from "./referrals/operations.js";
 import { reviewHandlers } from "./reviews/operations.js";
 
 /** Maps each name in `operationContracts` to its handler. */
@@ -13,6 +14,7 @@ export const operationHandlers = {
   ...businessHandlers,
   ...contentHandlers,
   ...customerHandlers,
+  ...referralHandlers,
   ...requestHandlers,
   ...problemReportHandlers,
   ...followerHandlers,

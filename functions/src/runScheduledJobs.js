@@ -1,9 +1,18 @@
 import { endDueContent, publishDueContent } from "./content/jobs.js";
 import { resumeFanOutJobs } from "./followers/notifyFollowers.js";
+import { resumeCustomerRewrites } from "./customers/rewriteCustomerCopies.js";
+import { ageOutAnswers } from "./referrals/ageOutAnswers.js";
 import { settleDueRequests } from "./requests/jobs.js";
 
 /** Each job takes `services`, claims its work in transactions and is safe to run concurrently. */
-const jobs = [settleDueRequests, publishDueContent, endDueContent, resumeFanOutJobs];
+const jobs = [
+  settleDueRequests,
+  ageOutAnswers,
+  resumeCustomerRewrites,
+  publishDueContent,
+  endDueContent,
+  resumeFanOutJobs,
+];
 
 /** Runs every job, also when one fails, and then throws the failures. */
 export async function runScheduledJobs(services) {

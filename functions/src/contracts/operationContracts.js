@@ -5,6 +5,7 @@ import { contentContracts } from "./operations/content.js";
 import { followerContracts } from "./operations/followers.js";
 import { requestContracts } from "./operations/requests.js";
 import { customerContracts } from "./operations/customers.js";
+import { referralContracts } from "./operations/referrals.js";
 import { reviewContracts } from "./operations/reviews.js";
 
 /**
@@ -21,6 +22,7 @@ export const operationContracts = {
   ...businessContracts,
   ...contentContracts,
   ...customerContracts,
+  ...referralContracts,
   ...requestContracts,
   ...problemReportContracts,
   ...followerContracts,

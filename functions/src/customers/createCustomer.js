@@ -1,12 +1,8 @@
-import { parseEmail, parsePhone } from "../core/input.js";
 import { createCustomerRecord } from "./customerRecords.js";
+import { parseCustomerDetails } from "./parseCustomerDetails.js";
 
-export function createCustomer(scope) {
-  const { input, business } = scope;
-  const customer = createCustomerRecord(scope, {
-    name: input.name,
-    phone: parsePhone(input.phone, business.countryCode),
-    email: parseEmail(input.email),
-  });
+/** Accepts a contact that is already on file, since families share numbers. */
+export async function createCustomer(scope) {
+  const customer = createCustomerRecord(scope, await parseCustomerDetails(scope));
   return { customerId: customer.id };
 }

@@ -12,7 +12,7 @@ import {
 // ranking is one ordered query.
 
 /** Returns the fields that a tally copies from the referring customer. */
-export function buildTallyIdentity(referrer) {
+function buildTallyIdentity(referrer) {
   return {
     referrerCustomerId: referrer.id,
     referrerName: referrer.name,
@@ -88,4 +88,10 @@ export async function updateTallies(scope, { removedAnswers = [], addedAnswers =
       });
     }),
   );
+}
+
+/** Copies the name, erasure and last thanks of the `referrer` customer to their tally, if any. */
+export async function updateTallyIdentity(scope, referrer) {
+  const tally = await findRecord(scope, "referrers", referrer.id);
+  if (tally) updateRecord(scope, "referrers", tally, buildTallyIdentity(referrer));
 }

@@ -1,5 +1,6 @@
 import {
   createBusinessInputSchema,
+  idSchema,
   optionalContactTextSchema,
   personNameSchema,
 } from "../fields.js";
@@ -14,5 +15,26 @@ export const customerContracts = {
   createCustomer: {
     access: "requestReviews",
     schema: createBusinessInputSchema(customerShape),
+  },
+  updateCustomer: {
+    access: "requestReviews",
+    mode: "standalone",
+    schema: createBusinessInputSchema({ customerId: idSchema, ...customerShape }),
+  },
+  mergeCustomers: {
+    access: "owner",
+    mode: "bulk",
+    schema: createBusinessInputSchema({
+      sourceCustomerId: idSchema,
+      targetCustomerId: idSchema,
+    }).refine((input) => input.sourceCustomerId !== input.targetCustomerId, {
+      path: ["sourceCustomerId"],
+      message: "Choose two different customers.",
+    }),
+  },
+  eraseCustomer: {
+    access: "owner",
+    mode: "bulk",
+    schema: createBusinessInputSchema({ customerId: idSchema }),
   },
 };

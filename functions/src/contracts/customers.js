@@ -1,0 +1,1 @@
+export const ERASED_CUSTOMER_NAME = "Erased customer";
