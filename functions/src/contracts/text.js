@@ -29,3 +29,13 @@ export function foldText(text) {
     .replace(/[^\p{L}\p{M}\p{N}]+/gu, " ")
     .trim();
 }
+
+/** Returns `text` with at most `maxLength` code points, ending in "…" if it was shortened. */
+export function truncateText(text, maxLength) {
+  const characters = [...text];
+  if (characters.length <= maxLength) return text;
+  return `${characters
+    .slice(0, maxLength - 1)
+    .join("")
+    .trimEnd()}…`;
+}

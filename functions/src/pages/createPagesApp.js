@@ -2,11 +2,18 @@ import compression from "compression";
 import express from "express";
 import { createBillingRouter } from "../billing/router.js";
 import { createImageRouter } from "../images/router.js";
+import { createReviewLinkRouter } from "../reviews/reviewLinkRouter.js";
 import { handleError, handleNotFound } from "./errorPages.js";
 import { parseBody } from "./parseBody.js";
+import { createPublicPageRouter } from "./publicPageRouter.js";
 import { setSecurityHeaders } from "./securityHeaders.js";
 
-const routerFactories = [createImageRouter, createBillingRouter];
+const routerFactories = [
+  createImageRouter,
+  createBillingRouter,
+  createReviewLinkRouter,
+  createPublicPageRouter,
+];
 
 export function createPagesApp(services) {
   const app = express();

@@ -243,3 +243,14 @@ form {
   outline-offset: 2px;
   border-radius: 8px;
 }
+.large .stars {
+  width: 10rem;
+  height: 2rem;
+}
+.copyable {
+  user-select: all;
+}
+.underlined {
+  text-align: center;
+  text-decoration: underline;
+}
