@@ -3,6 +3,7 @@ import express from "express";
 import { createBillingRouter } from "../billing/router.js";
 import { createImageRouter } from "../images/router.js";
 import { createReviewLinkRouter } from "../reviews/reviewLinkRouter.js";
+import { createOptOutRouter } from "../requests/optOutRouter.js";
 import { handleError, handleNotFound } from "./errorPages.js";
 import { parseBody } from "./parseBody.js";
 import { createPublicPageRouter } from "./publicPageRouter.js";
@@ -10,6 +11,7 @@ import { setSecurityHeaders } from "./securityHeaders.js";
 
 const routerFactories = [
   createImageRouter,
+  createOptOutRouter,
   createBillingRouter,
   createReviewLinkRouter,
   createPublicPageRouter,

@@ -17,7 +17,7 @@ export default function ConfirmDialog({
   const styles = useThemedStyles(createStyles);
   useAnnouncement(title);
   return (
-    <Overlay centered onDismiss={() => onResolve(false)}>
+    <Overlay centered onDismiss={() => onResolve(null)}>
       <View role="alertdialog" aria-modal aria-label={title} style={styles.dialog}>
         <ScrollView
           alwaysBounceVertical={false}

@@ -1,0 +1,81 @@
+import { useNavigation } from "@react-navigation/native";
+import { formatDay } from "sentby-functions/contracts/formatting.js";
+import { useConfirm } from "../../../components/composites/DialogHost/useConfirm";
+import ListRow from "../../../components/composites/ListRow";
+import OperationNotice from "../../../components/composites/OperationNotice";
+import Avatar from "../../../components/primitives/Avatar";
+import Badge from "../../../components/primitives/Badge";
+import Card from "../../../components/primitives/Card";
+import IconTile from "../../../components/primitives/IconTile";
+import Link from "../../../components/primitives/Link";
+import Row from "../../../components/primitives/Row";
+import Text from "../../../components/primitives/Text";
+import { useAccount } from "../../../store/hooks/useAccount";
+import { useOperation } from "../../../store/hooks/useOperation";
+import ConfirmSendAction from "./ConfirmSendAction";
+import {
+  CHANNEL_ICONS,
+  describeRequest,
+  getRequestBadge,
+  isAwaitingConfirmation,
+} from "./requestLabels";
+import RetryRequestAction from "./RetryRequestAction";
+
+function getCancelConsequence({ channel, status }) {
+  if (status === "failed") return "It leaves this list and won’t be sent.";
+  if (channel === "qr") return "The code they scanned stops working.";
+  return "Its link stops working. If it went to a wrong number or address, correct that and ask again.";
+}
+
+export default function PendingRequestRow({ row: request }) {
+  const navigation = useNavigation();
+  const confirm = useConfirm();
+  const { timeZone } = useAccount();
+  const cancelOperation = useOperation("cancelReviewRequest");
+  const { customerId, customerName, status } = request;
+  const recipientName = customerName ?? "a QR code customer";
+
+  async function cancelRequest() {
+    const isConfirmed = await confirm({
+      title: `Cancel the request to ${recipientName}?`,
+      message: getCancelConsequence(request),
+      confirmLabel: "Cancel request",
+      cancelLabel: "Keep it",
+      destructive: true,
+    });
+    if (!isConfirmed) return;
+    cancelOperation.execute({ requestId: request.id }, { successMessage: "Request canceled" });
+  }
+
+  return (
+    <Card gap="sm">
+      <ListRow
+        padded={false}
+        leading={
+          customerId ? <Avatar name={customerName} /> : <IconTile round icon={CHANNEL_ICONS.qr} />
+        }
+        title={customerName ?? "QR code customer"}
+        subtitle={describeRequest(request, timeZone)}
+        trailing={<Badge {...getRequestBadge(request)} />}
+        onPress={customerId ? () => navigation.navigate("Customer", { customerId }) : undefined}
+      />
+      {status === "failed" ? <RetryRequestAction request={request} /> : null}
+      {isAwaitingConfirmation(request) ? <ConfirmSendAction request={request} /> : null}
+      <Row wrap justify="space-between">
+        <Text variant="caption" tone="secondary">
+          {status === "failed"
+            ? "Not delivered"
+            : `Link expires ${formatDay(request.expiresAt, timeZone)}`}
+        </Text>
+        <Link
+          label={cancelOperation.isPending ? "Canceling…" : "Cancel"}
+          aria-label={`Cancel request to ${recipientName}`}
+          disabled={cancelOperation.isPending || Boolean(cancelOperation.blocker)}
+          hint={cancelOperation.blocker?.message}
+          onPress={cancelRequest}
+        />
+      </Row>
+      {cancelOperation.error ? <OperationNotice operation={cancelOperation} /> : null}
+    </Card>
+  );
+}

@@ -1,0 +1,30 @@
+import OperationNotice from "../../../components/composites/OperationNotice";
+import Button from "../../../components/primitives/Button";
+import { useAccount } from "../../../store/hooks/useAccount";
+import { useDocument } from "../../../store/hooks/useDocument";
+import { getRecordPath } from "../../../store/queries";
+import { useSendRequest } from "./mutations";
+
+/** Sends the failed `request` again, to the contact that its customer has now. */
+export default function RetryRequestAction({ request }) {
+  const { businessId } = useAccount();
+  const customer = useDocument(getRecordPath(businessId, "customers", request.customerId)).data;
+  const { send, activeChannel, blocker, operations } = useSendRequest();
+  return (
+    <>
+      <OperationNotice hideOffline operations={operations} />
+      <Button
+        variant="tonal"
+        icon="refresh"
+        label="Retry"
+        aria-label={`Retry request to ${request.customerName}`}
+        loading={activeChannel !== null}
+        disabled={!customer || Boolean(blocker)}
+        hint={blocker?.message}
+        onPress={() =>
+          send({ customer, channel: request.channel, fromOwnPhone: request.isFromOwnPhone })
+        }
+      />
+    </>
+  );
+}
