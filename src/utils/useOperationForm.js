@@ -58,7 +58,7 @@ export function useOperationForm({
       onSuccess: (result) => {
         isSavedRef.current = true;
         form.reset(clearOnSuccess ? defaultValues : values);
-        onSuccess?.(result, values);
+        return onSuccess?.(result, values);
       },
     });
   }

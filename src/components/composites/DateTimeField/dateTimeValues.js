@@ -1,5 +1,10 @@
 import { DateTime } from "luxon";
-import { formatDateTime, formatTime } from "sentby-functions/contracts/formatting.js";
+import {
+  capitalizeText,
+  formatDateTime,
+  formatTime,
+  toDateTime,
+} from "sentby-functions/contracts/formatting.js";
 
 // A field's value is milliseconds, except in "time" mode, where it is a wall-clock "HH:mm".
 const WALL_CLOCK_FORMAT = "HH:mm";
@@ -8,7 +13,7 @@ const WALL_CLOCK_FORMAT = "HH:mm";
 export function parseValue(value, mode, zone) {
   if (!value) return DateTime.now().setZone(zone).plus({ hours: 1 }).startOf("hour");
   if (mode === "time") return DateTime.fromFormat(value, WALL_CLOCK_FORMAT, { zone });
-  return DateTime.fromMillis(value, { zone });
+  return toDateTime(value, zone);
 }
 
 export function serializeValue(dateTime, mode, isEndOfDay) {
@@ -30,8 +35,6 @@ export function formatValue(value, mode, zone) {
   if (!value) return "";
   const dateTime = parseValue(value, mode, zone);
   if (mode === "time") return formatTime(dateTime.toMillis(), zone);
-  if (mode === "date")
-    return dateTime.setLocale("en-US").toLocaleString(DateTime.DATE_MED_WITH_WEEKDAY);
-  const text = formatDateTime(value, zone);
-  return text[0].toUpperCase() + text.slice(1);
+  if (mode === "date") return dateTime.toFormat("ccc, LLL d, yyyy");
+  return capitalizeText(formatDateTime(value, zone));
 }

@@ -16,9 +16,11 @@ export default function FormNotice({ form, hideOffline }) {
 
   // A refusal with a fieldName is one of `errors`, so it has been shown by now.
   const hiddenFieldNames = operation.error?.fieldName ? [operation.error.fieldName] : [];
+  // The user may have edited the form since the failure, so Retry submits its current values.
+  const formOperation = { ...operation, retry: form.submit };
   return (
     <OperationNotice
-      operation={operation}
+      operation={formOperation}
       hideOffline={hideOffline}
       hiddenFieldNames={hiddenFieldNames}
     />

@@ -7,7 +7,7 @@ import Touchable from "../../primitives/Touchable";
 import { createStyles } from "./styles";
 
 function Caption({ children, ...textProps }) {
-  if (typeof children !== "string") return children ?? null;
+  if (typeof children !== "string" && typeof children !== "number") return children ?? null;
   if (children === "") return null;
   return (
     <Text variant="caption" tone="secondary" {...textProps}>

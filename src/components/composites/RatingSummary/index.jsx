@@ -1,6 +1,6 @@
 import { StyleSheet } from "react-native";
 import { formatCount } from "sentby-functions/contracts/formatting.js";
-import { summarizeRatings } from "sentby-functions/contracts/ratings.js";
+import { STAR_VALUES, summarizeRatings } from "sentby-functions/contracts/ratings.js";
 import Card from "../../primitives/Card";
 import ProgressBar from "../../primitives/ProgressBar";
 import Row from "../../primitives/Row";
@@ -8,13 +8,13 @@ import Stack from "../../primitives/Stack";
 import Stars from "../../primitives/Stars";
 import Text from "../../primitives/Text";
 
-const STAR_VALUES = [5, 4, 3, 2, 1];
+const DESCENDING_STARS = [...STAR_VALUES].reverse();
 
 /** `starCounts` maps a star value to its number of reviews. */
 export default function RatingSummary({ starCounts }) {
   const { reviewCount, average } = summarizeRatings(starCounts ?? {});
   const getCount = (stars) => starCounts?.[stars] ?? 0;
-  const histogramLabel = STAR_VALUES.map(
+  const histogramLabel = DESCENDING_STARS.map(
     (stars) => `${formatCount(stars, "star")}: ${formatCount(getCount(stars), "review")}`,
   ).join(", ");
 
@@ -37,7 +37,7 @@ export default function RatingSummary({ starCounts }) {
           gap="none"
           style={styles.histogram}
         >
-          {STAR_VALUES.map((stars) => (
+          {DESCENDING_STARS.map((stars) => (
             <Row key={stars} gap="sm">
               <Text variant="small" weight="regular" tone="secondary" style={styles.starValue}>
                 {stars}

@@ -1,3 +1,4 @@
+import { useState } from "react";
 import { View } from "react-native";
 import { KeyboardAwareScrollView } from "react-native-keyboard-controller";
 import { useThemedStyles } from "../../../utils/useThemedStyles";
@@ -10,12 +11,14 @@ import { useScrollProps } from "./useScrollProps";
 export default function HeroLayout({ header, hero, banner, maxWidth, children }) {
   const styles = useThemedStyles(createStyles);
   const insets = useScreenInsets();
+  const [isScrolled, setIsScrolled] = useState(false);
   const sideInsetStyle = getSideInsetStyle(insets);
   return (
     <View style={styles.heroScreen}>
       <KeyboardAwareScrollView
         {...useScrollProps()}
         bounces={false}
+        onScroll={(event) => setIsScrolled(event.nativeEvent.contentOffset.y > 0)}
         contentContainerStyle={styles.heroScroll}
       >
         <Gradient>
@@ -31,6 +34,7 @@ export default function HeroLayout({ header, hero, banner, maxWidth, children })
           </View>
         </View>
       </KeyboardAwareScrollView>
+      {isScrolled ? <Gradient style={[styles.statusBarCover, { height: insets.top }]} /> : null}
     </View>
   );
 }

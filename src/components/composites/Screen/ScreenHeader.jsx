@@ -42,14 +42,13 @@ export default function ScreenHeader({
   const { isSignedIn, accountName } = useAccount();
   const goBack = useGoBack();
   const handleBack = onBack ?? goBack;
-  const switcherName = accountName || "Accounts";
 
   return (
     <View style={[getSideInsetStyle(insets), { paddingTop: insets.top }]}>
       <View style={[styles.column, styles.header, { maxWidth }]}>
         <Row gap="none" style={styles.headerRow}>
           {handleBack ? <HeaderButton {...BACK_BUTTONS[backIcon]} onPress={handleBack} /> : null}
-          <Stack fill gap="none" style={styles.titles}>
+          <Stack fill gap="none" style={[styles.titles, handleBack && styles.titlesAfterButton]}>
             {title ? (
               <Text variant="title" tone="onGradient" role="heading" numberOfLines={2}>
                 {title}
@@ -58,7 +57,7 @@ export default function ScreenHeader({
             {isSignedIn ? (
               <Touchable
                 feedback="opacity"
-                aria-label={`Switch account, ${switcherName}`}
+                aria-label={`Switch account, ${accountName}`}
                 onPress={() => dispatch(openSwitcher())}
                 style={styles.accountButton}
               >
@@ -69,7 +68,7 @@ export default function ScreenHeader({
                   numberOfLines={1}
                   style={styles.accountName}
                 >
-                  {switcherName}
+                  {accountName}
                 </Text>
                 <Icon name="chevron-down" tone="onGradient" size={14} />
               </Touchable>

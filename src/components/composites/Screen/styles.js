@@ -4,7 +4,7 @@ export function createStyles({ colors, radius, shadows, sizes, spacing }) {
     fill: { flex: 1 },
     column: { width: "100%", alignSelf: "center" },
 
-    header: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
+    header: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
     headerRow: { marginHorizontal: -spacing.xs },
     titles: {
       minHeight: sizes.touchTarget,
@@ -22,6 +22,7 @@ export function createStyles({ colors, radius, shadows, sizes, spacing }) {
       paddingTop: 30,
     },
     accountName: { flexShrink: 1 },
+    titlesAfterButton: { paddingLeft: spacing.sm },
     headerButton: { padding: spacing.xs },
     headerButtonCircle: {
       width: 40,
@@ -51,7 +52,13 @@ export function createStyles({ colors, radius, shadows, sizes, spacing }) {
 
     heroScreen: { flex: 1, backgroundColor: colors.surface },
     heroScroll: { flexGrow: 1 },
-    heroContent: { gap: spacing.md, paddingHorizontal: spacing.xl, paddingBottom: 2 * spacing.xl },
+    statusBarCover: { position: "absolute", top: 0, left: 0, right: 0 },
+    heroContent: {
+      gap: spacing.md,
+      paddingTop: spacing.xl,
+      paddingHorizontal: spacing.xl,
+      paddingBottom: 2 * spacing.xl,
+    },
     heroPanel: {
       flexGrow: 1,
       marginTop: -radius.sheet,

@@ -1,10 +1,13 @@
 import { StyleSheet, View } from "react-native";
 import { sizes } from "../../../utils/theme";
 import { useAppTheme } from "../../../utils/useAppTheme";
+import { useLayout } from "../../../utils/useLayout";
 import Icon from "../../primitives/Icon";
 import Row from "../../primitives/Row";
 import Text from "../../primitives/Text";
 import Touchable from "../../primitives/Touchable";
+
+const MIN_STAT_WIDTH = 72;
 
 function Stat({ value, label, icon, onPress, hint, onGradient, minWidth }) {
   const { colors } = useAppTheme();
@@ -23,6 +26,7 @@ function Stat({ value, label, icon, onPress, hint, onGradient, minWidth }) {
       <Text
         variant={onGradient ? "small" : "caption"}
         weight="regular"
+        align={onGradient ? undefined : "center"}
         tone={onGradient ? "onGradient" : "secondary"}
       >
         {label}
@@ -50,7 +54,8 @@ function Stat({ value, label, icon, onPress, hint, onGradient, minWidth }) {
 }
 
 export default function StatRow({ stats, onGradient = false }) {
-  const minWidth = `${Math.floor(72 / stats.length)}%`;
+  const { isLargeText } = useLayout();
+  const minWidth = isLargeText ? 1.8 * MIN_STAT_WIDTH : MIN_STAT_WIDTH;
   return (
     <Row wrap gap="sm" align="flex-start">
       {stats.map((stat) => (
@@ -60,4 +65,4 @@ export default function StatRow({ stats, onGradient = false }) {
   );
 }
 
-const styles = StyleSheet.create({ stat: { flexGrow: 1, minHeight: sizes.touchTarget } });
+const styles = StyleSheet.create({ stat: { flex: 1, minHeight: sizes.touchTarget } });
