@@ -47,3 +47,16 @@ export function buildRequestEmailContent({ business, customer, url, optOutUrl })
     footerLink: { label: "Unsubscribe", url: optOutUrl },
   };
 }
+
+/** Returns the `{ subject, body }` of the request email for the phone's own mail composer. */
+export function renderRequestEmailDraft(message) {
+  const { heading, paragraphs, action, footerLines, footerLink } =
+    buildRequestEmailContent(message);
+  const blocks = [
+    ...paragraphs,
+    action.url,
+    ...footerLines,
+    `${footerLink.label}: ${footerLink.url}`,
+  ];
+  return { subject: heading, body: blocks.join("\n\n") };
+}

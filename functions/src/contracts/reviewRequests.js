@@ -11,8 +11,8 @@ export const OPEN_REQUEST_STATUSES = ["pending", "opened", "failed"];
 
 /** The channels that send a message, with the customer field that holds the recipient. */
 export const MESSAGE_CHANNELS = {
-  sms: { contactType: "phone", contactLabel: "mobile number", noun: "text" },
-  email: { contactType: "email", contactLabel: "email address", noun: "email" },
+  sms: { contactType: "phone", contactLabel: "mobile number", label: "Text", noun: "text" },
+  email: { contactType: "email", contactLabel: "email address", label: "Email", noun: "email" },
 };
 
 const TEXTING_START_HOUR = 8;

@@ -1,6 +1,7 @@
 import { createToken } from "../core/crypto.js";
 import { getDocument, getDocuments } from "../core/documents.js";
 import { getBusinessReference } from "../core/records.js";
+import { getPageUrl } from "../pages/pageUrls.js";
 import { createOptOutToken } from "./optOutTokens.js";
 import { setRequestStatus } from "./requestRecords.js";
 
@@ -12,7 +13,7 @@ function getLinkReference({ services }, token) {
 
 /** Returns the address of the opt-out page for a request's `link`, or null for a QR request. */
 function getOptOutUrl({ services }, { businessId, optOutToken }) {
-  return optOutToken && `${services.settings.pagesBaseUrl}/u/${businessId}/${optOutToken}`;
+  return optOutToken && getPageUrl(services, `/u/${businessId}/${optOutToken}`);
 }
 
 function getLinkState(request, now) {
@@ -32,7 +33,7 @@ export function createReviewLink(scope, request, contact) {
   };
   scope.transaction.create(getLinkReference(scope, token), link);
   return {
-    url: `${scope.services.settings.pagesBaseUrl}/r/${token}`,
+    url: getPageUrl(scope.services, `/r/${token}`),
     optOutUrl: getOptOutUrl(scope, link),
   };
 }

@@ -35,10 +35,9 @@ export function useRequest(sendRequest) {
     if (error) return { error };
 
     const { successMessage, onSuccess } = options;
-    if (successMessage) {
+    const message = typeof successMessage === "function" ? successMessage(result) : successMessage;
+    if (message) {
       haptics.notifySuccess();
-      const message =
-        typeof successMessage === "function" ? successMessage(result) : successMessage;
       dispatch(showSnackbar(message));
     }
     await onSuccess?.(result);
