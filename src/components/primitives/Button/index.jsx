@@ -9,6 +9,7 @@ import { createStyles, getButtonColors } from "./styles";
 // Paper's Button truncates its label to one line, which loses words at large text sizes.
 export default function Button({
   label,
+  hideLabel = false,
   variant = "primary",
   icon,
   loading = false,
@@ -25,14 +26,16 @@ export default function Button({
       aria-busy={loading}
       accessibilityHint={hint}
       disabled={disabled || loading}
-      style={[styles.button, { backgroundColor: background }, style]}
+      style={[styles.button, hideLabel && styles.iconOnly, { backgroundColor: background }, style]}
       {...touchableProps}
     >
       {loading ? <Spinner aria-hidden color={foreground} /> : null}
-      {icon && !loading ? <Icon name={icon} color={foreground} /> : null}
-      <Text variant="strong" style={[styles.label, { color: foreground }]}>
-        {label}
-      </Text>
+      {icon && !loading ? <Icon name={icon} color={foreground} size={hideLabel ? 22 : 20} /> : null}
+      {hideLabel ? null : (
+        <Text variant="strong" style={[styles.label, { color: foreground }]}>
+          {label}
+        </Text>
+      )}
     </Touchable>
   );
 }

@@ -29,6 +29,7 @@ export function createStyles({ radius, sizes, spacing }) {
       paddingVertical: spacing.sm,
       borderRadius: radius.control,
     },
+    iconOnly: { paddingHorizontal: 0 },
     label: { flexShrink: 1, textAlign: "center" },
   };
 }
