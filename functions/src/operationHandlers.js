@@ -7,6 +7,7 @@ import { requestHandlers } from "./requests/operations.js";
 import { customerHandlers } from "./customers/operations.js";
 import { referralHandlers } from "./referrals/operations.js";
 import { reviewHandlers } from "./reviews/operations.js";
+import { teamHandlers } from "./team/operations.js";
 
 /** Maps each name in `operationContracts` to its handler. */
 export const operationHandlers = {
@@ -19,4 +20,5 @@ export const operationHandlers = {
   ...problemReportHandlers,
   ...followerHandlers,
   ...reviewHandlers,
+  ...teamHandlers,
 };

@@ -3,9 +3,12 @@ import { resumeFanOutJobs } from "./followers/notifyFollowers.js";
 import { resumeCustomerRewrites } from "./customers/rewriteCustomerCopies.js";
 import { ageOutAnswers } from "./referrals/ageOutAnswers.js";
 import { settleDueRequests } from "./requests/jobs.js";
+import { expireInvitations, failUnsentInvitations } from "./team/jobs.js";
 
 /** Each job takes `services`, claims its work in transactions and is safe to run concurrently. */
 const jobs = [
+  expireInvitations,
+  failUnsentInvitations,
   settleDueRequests,
   ageOutAnswers,
   resumeCustomerRewrites,

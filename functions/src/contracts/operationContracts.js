@@ -7,6 +7,7 @@ import { requestContracts } from "./operations/requests.js";
 import { customerContracts } from "./operations/customers.js";
 import { referralContracts } from "./operations/referrals.js";
 import { reviewContracts } from "./operations/reviews.js";
+import { teamContracts } from "./operations/team.js";
 
 /**
  * Maps the name of every operation of `executeOperation` to its contract:
@@ -27,4 +28,5 @@ export const operationContracts = {
   ...problemReportContracts,
   ...followerContracts,
   ...reviewContracts,
+  ...teamContracts,
 };

@@ -1,0 +1,89 @@
+import { isActiveMember } from "../contracts/access.js";
+import { getContactType } from "../contracts/contacts.js";
+import {
+  findGrantDenial,
+  getMembershipStatus,
+  INVITATION_LIFETIME_DAYS,
+  renderInvitationText,
+} from "../contracts/team.js";
+import { completeSetupStep } from "../core/businessScope.js";
+import { getDocument } from "../core/documents.js";
+import { parseContact } from "../core/input.js";
+import { consumeRateLimit } from "../core/rateLimits.js";
+import { createRecord, deleteRecord, findRecord, updateRecord } from "../core/records.js";
+import { createFieldRefusal } from "../core/refusals.js";
+import { addDuration } from "../core/time.js";
+import { getUserContactReference } from "../users/userRecords.js";
+import { deliverInvitation } from "./deliverInvitation.js";
+import { listInvitations, requireInvitation } from "./invitationRecords.js";
+import { requireNoDenial } from "./requireNoDenial.js";
+
+const BUSINESS_RATE_LIMIT = { name: "invitationsPerBusiness", maxCount: 30, windowMinutes: 60 };
+const CONTACT_RATE_LIMIT = { name: "invitationsPerContact", maxCount: 5, windowMinutes: 60 };
+
+async function requireNonMember(scope, contact) {
+  const userContact = await getDocument(scope, getUserContactReference(scope, contact));
+  const membership = userContact && (await findRecord(scope, "memberships", userContact.userId));
+  if (isActiveMember(membership)) {
+    const message = `${membership.displayName || "This person"} is already on the team.`;
+    throw createFieldRefusal("contact", message, "already_member");
+  }
+}
+
+/** Creates an invitation, or renews `storedInvitation`, and sends its message after the commit. */
+async function issueInvitation(scope, { inviteContact, permissions }, storedInvitation) {
+  const { services, transaction, now, user, business, membership } = scope;
+  requireNoDenial(findGrantDenial(membership, permissions));
+  await Promise.all([
+    requireNonMember(scope, inviteContact),
+    consumeRateLimit(scope, BUSINESS_RATE_LIMIT, business.id),
+    consumeRateLimit(scope, CONTACT_RATE_LIMIT, `${business.id}:${inviteContact}`),
+  ]);
+
+  const isFromOwnPhone = getContactType(inviteContact) === "phone" && !services.smsSender;
+  const fields = {
+    userId: null,
+    displayName: null,
+    inviteContact,
+    role: "pro",
+    permissions,
+    listed: false,
+    status: "invited",
+    deliveryStatus: isFromOwnPhone ? "own_phone" : "sending",
+    invitedByName: user.displayName || business.name,
+    invitedAt: now,
+    expiresAt: addDuration(now, { days: INVITATION_LIFETIME_DAYS }),
+  };
+  const invitation = storedInvitation
+    ? updateRecord(scope, "memberships", storedInvitation, fields)
+    : createRecord(scope, "memberships", fields);
+
+  if (isFromOwnPhone) {
+    const textDraft = { phone: inviteContact, body: renderInvitationText(business, invitation) };
+    return { membershipId: invitation.id, textDraft };
+  }
+  transaction.afterCommit(() => deliverInvitation(services, business, invitation));
+  return { membershipId: invitation.id };
+}
+
+export async function inviteMember(scope) {
+  const { input, business, now } = scope;
+  const inviteContact = parseContact(input.contact, business.countryCode);
+  const [storedInvitation] = await listInvitations(scope, [inviteContact]);
+  if (storedInvitation && getMembershipStatus(storedInvitation, now) === "invited") {
+    const message = "They already have an invitation. You can resend it from Team.";
+    throw createFieldRefusal("contact", message, "already_invited");
+  }
+  completeSetupStep(scope, "team");
+  const { permissions } = input;
+  return issueInvitation(scope, { inviteContact, permissions }, storedInvitation);
+}
+
+export async function resendInvitation(scope) {
+  const invitation = await requireInvitation(scope, scope.input.membershipId);
+  return issueInvitation(scope, invitation, invitation);
+}
+
+export async function revokeInvitation(scope) {
+  deleteRecord(scope, "memberships", await requireInvitation(scope, scope.input.membershipId));
+}
