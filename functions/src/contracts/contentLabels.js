@@ -3,6 +3,13 @@ import { formatDate, formatTime, toDateTime } from "./formatting.js";
 
 // The wording that customers see. The public page and the app's preview both use it.
 
+export const CONTENT_TYPE_TILES = {
+  deal: { icon: "pricetag-outline", tone: "success" },
+  post: { icon: "megaphone-outline", tone: "primary" },
+  tip: { icon: "bulb-outline", tone: "warning" },
+  event: { icon: "calendar-outline", tone: "primary" },
+};
+
 /** A start without a time is the first millisecond of its local day, and an end is the last. */
 export function getDayBoundary(instant, timeZone, boundary) {
   const dateTime = toDateTime(instant, timeZone);
