@@ -1,0 +1,125 @@
+import { useNavigation } from "@react-navigation/native";
+import { formatPhone } from "sentby-functions/contracts/contacts.js";
+import { customerContracts } from "sentby-functions/contracts/operations/customers.js";
+import Form from "../../../components/composites/Form";
+import FormSubmitButton from "../../../components/composites/FormSubmitButton";
+import FormTextField from "../../../components/composites/FormTextField";
+import QueryFallback from "../../../components/composites/QueryFallback";
+import Screen from "../../../components/composites/Screen";
+import Card from "../../../components/primitives/Card";
+import Text from "../../../components/primitives/Text";
+import { useAccount } from "../../../store/hooks/useAccount";
+import { useDocument } from "../../../store/hooks/useDocument";
+import { useOperationForm } from "../../../utils/useOperationForm";
+import ContactConflictSheet from "./ContactConflictSheet";
+import { useSaveCustomer } from "./mutations";
+import { getCustomerPath } from "./queries";
+
+const EDIT_TITLE = "Edit customer";
+
+function CustomerFormScreen({ customer, initialValues, onSaved }) {
+  const operation = useSaveCustomer(customer);
+  const form = useOperationForm({
+    operation,
+    schema: customerContracts.createCustomer.schema,
+    defaultValues: {
+      name: initialValues?.name ?? "",
+      phone: initialValues?.phone ?? "",
+      email: initialValues?.email ?? "",
+    },
+    toInput: (values) => (customer ? { ...values, customerId: customer.id } : values),
+    successMessage: customer ? "Changes saved" : "Customer added",
+    onSuccess: onSaved,
+  });
+
+  // Autofill is off because it would offer the user's own name and contacts.
+  return (
+    <Screen
+      title={customer ? EDIT_TITLE : "New customer"}
+      width="form"
+      backIcon="close"
+      footer={<FormSubmitButton form={form} label={customer ? "Save changes" : "Add customer"} />}
+    >
+      <Card>
+        <Form form={form}>
+          <FormTextField
+            name="name"
+            label="Name"
+            kind="name"
+            icon="person-outline"
+            autoComplete="off"
+            autoFocus={!initialValues?.name}
+            next="phone"
+          />
+          <FormTextField
+            optional
+            name="phone"
+            label="Mobile number"
+            kind="phone"
+            icon="call-outline"
+            autoComplete="off"
+            next="email"
+          />
+          <FormTextField
+            optional
+            name="email"
+            label="Email"
+            kind="email"
+            icon="mail-outline"
+            autoComplete="off"
+          />
+        </Form>
+      </Card>
+      <Text variant="caption" tone="secondary" align="center">
+        Only your team sees these details. Without a number or email, you can still ask for a review
+        with a QR code.
+      </Text>
+      {operation.conflict ? (
+        <ContactConflictSheet conflict={operation.conflict} isEditing={Boolean(customer)} />
+      ) : null}
+    </Screen>
+  );
+}
+
+function EditCustomer({ customerId }) {
+  const navigation = useNavigation();
+  const { businessId, countryCode } = useAccount();
+  const customerQuery = useDocument(getCustomerPath(businessId, customerId));
+  const customer = customerQuery.data;
+
+  if (!customer || customer.erased) {
+    return (
+      <Screen title={EDIT_TITLE} width="form" backIcon="close">
+        <QueryFallback
+          query={customerQuery}
+          empty={{ icon: "person-outline", title: "This customer is no longer on file" }}
+        />
+      </Screen>
+    );
+  }
+  const phone = customer.phone && formatPhone(customer.phone, countryCode);
+  return (
+    <CustomerFormScreen
+      customer={customer}
+      initialValues={{ ...customer, phone }}
+      onSaved={() => navigation.goBack()}
+    />
+  );
+}
+
+/**
+ * With the param `customerId` it edits. Otherwise it adds a customer, starting from `initialValues`
+ * (`{ name, phone, email }`), and hands the new or chosen existing `customerId` to the route named
+ * by `returnTo`, or else opens that customer's page.
+ */
+export default function CustomerForm({ navigation, route }) {
+  const { customerId, initialValues, returnTo } = route.params ?? {};
+  if (customerId) return <EditCustomer customerId={customerId} />;
+
+  function showCustomer(params) {
+    if (returnTo) navigation.popTo(returnTo, params, { merge: true });
+    else navigation.replace("Customer", params);
+  }
+
+  return <CustomerFormScreen initialValues={initialValues} onSaved={showCustomer} />;
+}
