@@ -1,3 +1,4 @@
+import { setupStepHandlers } from "./setupSteps/operations.js";
 import { problemReportHandlers } from "./problemReports/operations.js";
 import { accountHandlers } from "./accounts/operations.js";
 import { businessHandlers } from "./businesses/operations.js";
@@ -15,6 +16,7 @@ export const operationHandlers = {
   ...businessHandlers,
   ...contentHandlers,
   ...customerHandlers,
+  ...setupStepHandlers,
   ...referralHandlers,
   ...requestHandlers,
   ...problemReportHandlers,

@@ -1,3 +1,4 @@
+import { setupStepContracts } from "./operations/setupSteps.js";
 import { problemReportContracts } from "./operations/problemReports.js";
 import { accountContracts } from "./operations/accounts.js";
 import { businessContracts } from "./operations/businesses.js";
@@ -23,6 +24,7 @@ export const operationContracts = {
   ...businessContracts,
   ...contentContracts,
   ...customerContracts,
+  ...setupStepContracts,
   ...referralContracts,
   ...requestContracts,
   ...problemReportContracts,

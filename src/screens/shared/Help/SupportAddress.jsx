@@ -1,0 +1,19 @@
+import Link from "../../../components/primitives/Link";
+import Row from "../../../components/primitives/Row";
+import Text from "../../../components/primitives/Text";
+import { useServices } from "../../../services/ServicesContext";
+
+export default function SupportAddress() {
+  const { config, links } = useServices();
+  return (
+    <Row wrap gap="xs">
+      <Text variant="caption" tone="secondary">
+        Still stuck? Write to
+      </Text>
+      <Link
+        label={config.supportEmail}
+        onPress={() => links.openUrl(`mailto:${config.supportEmail}`)}
+      />
+    </Row>
+  );
+}

@@ -1,0 +1,20 @@
+export function createStyles({ colors, radius }) {
+  return {
+    stepNumber: {
+      width: 26,
+      height: 26,
+      alignItems: "center",
+      justifyContent: "center",
+      borderRadius: radius.pill,
+      backgroundColor: colors.primaryContainer,
+    },
+    stepText: { flex: 1, paddingTop: 2 },
+    screenshot: {
+      width: 64,
+      height: 112,
+      borderWidth: 1,
+      borderColor: colors.border,
+      borderRadius: radius.control,
+    },
+  };
+}

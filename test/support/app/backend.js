@@ -1,0 +1,2 @@
+/** See createAppTestBackend.js. Its clock affects fixtures only, not the emulated functions. */
+export const backend = globalThis.testBackend;
