@@ -9,6 +9,11 @@ import { saveResult } from "../savedDataSlice";
 import { useAccount } from "./useAccount";
 import { useIsOnline } from "./useIsOnline";
 
+/** Returns the key of a query operation's result in `savedData.results`. */
+export function getResultKey(operationName, inputJson) {
+  return `${operationName}:${inputJson}`;
+}
+
 /**
  * Calls the read-only `operationName` on mount, on reconnect and on `retry`, unless `input` is
  * null, and returns its saved result meanwhile. A member operation gets the current `businessId`.
@@ -24,7 +29,7 @@ export function useOperationQuery(operationName, input) {
 
   const isMemberOperation = operationContracts[operationName].access !== "signedIn";
   const inputJson = input && JSON.stringify(isMemberOperation ? { businessId, ...input } : input);
-  const resultKey = `${operationName}:${inputJson}`;
+  const resultKey = getResultKey(operationName, inputJson);
   const result = useSelector(({ savedData }) => savedData.results[resultKey]);
 
   useEffect(() => {

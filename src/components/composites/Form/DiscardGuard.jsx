@@ -2,14 +2,7 @@ import { NavigationRouteContext, useNavigation, usePreventRemove } from "@react-
 import { useContext, useEffect } from "react";
 import { useConfirm } from "../DialogHost/useConfirm";
 import { CloseGuardContext } from "../Sheet/CloseGuardContext";
-
-const DISCARD_CONFIRMATION = {
-  title: "Discard your changes?",
-  message: "What you entered hasn't been saved.",
-  confirmLabel: "Discard",
-  cancelLabel: "Keep editing",
-  destructive: true,
-};
+import { DISCARD_CONFIRMATION, useFormRegistration } from "./editedForms";
 
 function RouteGuard({ form }) {
   const navigation = useNavigation();
@@ -41,6 +34,7 @@ function SheetGuard({ form, setCloseGuard }) {
 export default function DiscardGuard({ form }) {
   const setCloseGuard = useContext(CloseGuardContext);
   const route = useContext(NavigationRouteContext);
+  useFormRegistration(form);
   if (setCloseGuard) return <SheetGuard form={form} setCloseGuard={setCloseGuard} />;
   return route ? <RouteGuard form={form} /> : null;
 }
