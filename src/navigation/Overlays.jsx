@@ -2,6 +2,7 @@ import { useDispatch, useSelector } from "react-redux";
 import SnackbarHost from "../components/composites/SnackbarHost";
 import { ACCOUNT_LOADING_HELP } from "../screens/shared/AccountLoading";
 import HelpSheet from "../screens/shared/Help/HelpSheet";
+import AccountSwitcherSheet from "../screens/signed-in/Accounts/AccountSwitcherSheet";
 import { closeHelp } from "../store/overlaySlice";
 import { selectCurrentRouteName } from "../store/routeHistorySlice";
 import { routes } from "./routes";
@@ -20,6 +21,7 @@ export default function Overlays({ screenRef, isAccountLoading }) {
       {isHelpOpen && help ? (
         <HelpSheet help={help} screenRef={screenRef} onClose={() => dispatch(closeHelp())} />
       ) : null}
+      <AccountSwitcherSheet />
       <SnackbarHost />
     </>
   );

@@ -1,9 +1,23 @@
+import { accountRoutes } from "../screens/signed-in/Accounts/routes";
+import { createBusinessRoutes } from "../screens/signed-in/CreateBusiness/routes";
 import { customerRoutes } from "../screens/signed-in/Customers/routes";
 import { homeRoutes } from "../screens/signed-in/Home/routes";
 import { moreRoutes } from "../screens/signed-in/More/routes";
+import { settingsRoutes } from "../screens/signed-in/Settings/routes";
+import { subscriptionRoutes } from "../screens/signed-in/Subscription/routes";
+import { signInRoutes } from "../screens/signed-out/SignIn/routes";
 
 /**
  * Every screen, as `{ name, component, areas, help, isInitial?, tab?, getPrefetchQueries? }`.
  * `areas` lists the results of `getArea` in which the route exists.
  */
-export const routes = [...homeRoutes, ...moreRoutes, ...customerRoutes];
+export const routes = [
+  ...signInRoutes,
+  ...accountRoutes,
+  ...createBusinessRoutes,
+  ...subscriptionRoutes,
+  ...settingsRoutes,
+  ...homeRoutes,
+  ...moreRoutes,
+  ...customerRoutes,
+];

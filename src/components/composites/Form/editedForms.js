@@ -22,6 +22,10 @@ export function useFormRegistration(form) {
 /** Returns a function that resolves to true if no form is edited or the user discards the edits. */
 export function useConfirmDiscard() {
   const confirm = useConfirm();
-  return async () =>
-    ![...mountedForms].some((form) => form.hasUnsavedChanges()) || confirm(DISCARD_CONFIRMATION);
+  return async function confirmDiscard() {
+    const editedForms = [...mountedForms].filter((form) => form.hasUnsavedChanges());
+    if (editedForms.length > 0 && !(await confirm(DISCARD_CONFIRMATION))) return false;
+    editedForms.forEach((form) => form.reset());
+    return true;
+  };
 }

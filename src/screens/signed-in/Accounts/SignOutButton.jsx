@@ -1,0 +1,7 @@
+import Button from "../../../components/primitives/Button";
+import { useSignOut } from "../../../store/hooks/useSignOut";
+
+export default function SignOutButton({ variant = "text" }) {
+  const signOut = useSignOut();
+  return <Button variant={variant} icon="log-out-outline" label="Sign out" onPress={signOut} />;
+}

@@ -1,0 +1,56 @@
+import { normalizeContact } from "sentby-functions/contracts/contacts.js";
+import { codeRequestSchema } from "sentby-functions/contracts/oneTimeCodes.js";
+import Form from "../../../components/composites/Form";
+import FormSubmitButton from "../../../components/composites/FormSubmitButton";
+import FormTextField from "../../../components/composites/FormTextField";
+import Stack from "../../../components/primitives/Stack";
+import Text from "../../../components/primitives/Text";
+import { useServices } from "../../../services/ServicesContext";
+import { useOperationForm } from "../../../utils/useOperationForm";
+import { useRequestCode } from "./mutations";
+import SignInLayout from "./SignInLayout";
+
+function Pitch() {
+  return (
+    <Stack gap="sm">
+      <Text variant="display" tone="onGradient">
+        Know who sends you business.
+      </Text>
+      <Text tone="onGradient">
+        Reviews, referrals and deals for businesses that grow by word of mouth.
+      </Text>
+    </Stack>
+  );
+}
+
+export default function SignIn({ navigation }) {
+  const countryCode = useServices().locale.getCountryCode();
+  const form = useOperationForm({
+    operation: useRequestCode(),
+    schema: codeRequestSchema,
+    defaultValues: { contact: "", countryCode },
+    onSuccess: (result, { contact }) =>
+      navigation.navigate("VerifyCode", { contact: normalizeContact(contact, countryCode) }),
+  });
+
+  return (
+    <SignInLayout
+      pitch={<Pitch />}
+      title="Sign in or sign up"
+      description="We’ll send you a six-digit code. No password to remember."
+    >
+      <Form form={form} confirmDiscard={false} gap="md">
+        <FormTextField
+          hideLabel
+          name="contact"
+          kind="contact"
+          label="Email or mobile number"
+          placeholder="Email or mobile number"
+          icon="person-outline"
+          returnKeyType="send"
+        />
+        <FormSubmitButton hideOffline form={form} label="Send code" />
+      </Form>
+    </SignInLayout>
+  );
+}
