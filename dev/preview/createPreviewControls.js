@@ -1,13 +1,13 @@
 import { signInWithCustomToken, signOut } from "firebase/auth";
 import { flushSync } from "react-dom";
 
+import { routes } from "../../src/navigation/routes";
 import { closeHelp, closeSwitcher, hideSnackbar } from "../../src/store/overlaySlice";
 import { setAppearance } from "../../src/store/preferencesSlice";
 import { clearAccount, selectAccount } from "../../src/store/sessionSlice";
 import { navigateToTab } from "../../src/utils/navigateToTab";
 import { resetPreviewServices } from "./createPreviewServices";
 
-const TAB_ROUTE_NAMES = ["Home", "Reviews", "Referrals", "Posts", "More"];
 const POLL_INTERVAL_MS = 50;
 const NAVIGATION_TIMEOUT_MS = 20_000;
 
@@ -59,7 +59,7 @@ export function createPreviewControls({ services, store, navigationRef, remountA
     },
 
     async navigate(routeName, params) {
-      if (TAB_ROUTE_NAMES.includes(routeName)) {
+      if (routes.some((route) => route.name === routeName && route.tab)) {
         navigateToTab(navigationRef, routeName, params);
       } else {
         await waitForRoute(routeName);

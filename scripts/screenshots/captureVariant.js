@@ -7,10 +7,15 @@ import { callControl, loadPreview, waitForAnimations, waitForIdle } from "./prev
 import { DEFAULT_VARIANT_NAMES, VARIANTS } from "./variants.js";
 
 const ACTION_TIMEOUT_MS = 20_000;
-const MAX_LOG_LENGTH = 400;
+const MAX_LOG_LENGTH = 1200;
 // Offline scenes and refused operations cause these on purpose.
 const EXPECTED_ERROR_PATTERN =
   /ERR_INTERNET_DISCONNECTED|Could not reach Cloud Firestore|responded with a status of 4\d\d/;
+
+/** Removes the bundle URL from stack frames, where it hides the function names. */
+function formatError(message) {
+  return message.replace(/ \(http\S+\.bundle\S+\)/g, "").slice(0, MAX_LOG_LENGTH);
+}
 
 async function openPage(browser, { viewport, deviceScaleFactor, colorScheme }, pageErrors) {
   const page = await browser.newPage({
@@ -77,7 +82,7 @@ export async function captureVariant({ browser, backend, scenes, variantName }) 
       if (pageErrors.size > 0) failures.push(`${variantName}/${scene.name}`);
     } catch (error) {
       failures.push(`${variantName}/${scene.name}`);
-      console.error(`FAILED ${variantName}/${scene.name}: ${error.message}`);
+      console.error(`FAILED ${variantName}/${scene.name}: ${formatError(error.message)}`);
       const failurePath = resolveFromRoot(
         "screenshots",
         variantName,
@@ -95,7 +100,7 @@ export async function captureVariant({ browser, backend, scenes, variantName }) 
       }
     }
     if (scene.isWebPage) await page?.close();
-    pageErrors.forEach((message) => console.error(`  ${message.slice(0, MAX_LOG_LENGTH)}`));
+    pageErrors.forEach((message) => console.error(`  ${formatError(message)}`));
     pageErrors.clear();
   }
 
