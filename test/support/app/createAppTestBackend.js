@@ -1,6 +1,6 @@
 import { INBOX_URL } from "../../../dev/backend/addresses.js";
 import { createDevBackend } from "../../../dev/backend/createDevBackend.js";
-import { createFixtures, createUniqueEmail } from "../fixtures.js";
+import { BUSINESS_INPUT, createFixtures, createUniqueEmail } from "../fixtures.js";
 
 /** Returns the messages that MailDev received for `address`, oldest first. */
 async function listInboxMessages(address) {
@@ -12,5 +12,12 @@ async function listInboxMessages(address) {
 /** The dev backend and the fixtures, on the project that the emulated functions serve. */
 export function createAppTestBackend() {
   const backend = createDevBackend();
-  return { ...backend, ...createFixtures(backend), createUniqueEmail, listInboxMessages, fetch };
+  return {
+    ...backend,
+    ...createFixtures(backend),
+    BUSINESS_INPUT,
+    createUniqueEmail,
+    listInboxMessages,
+    fetch,
+  };
 }
