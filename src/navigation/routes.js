@@ -1,8 +1,10 @@
+import { referralRoutes } from "../screens/signed-in/Referrals/routes";
 import { accountRoutes } from "../screens/signed-in/Accounts/routes";
 import { createBusinessRoutes } from "../screens/signed-in/CreateBusiness/routes";
 import { customerRoutes } from "../screens/signed-in/Customers/routes";
 import { homeRoutes } from "../screens/signed-in/Home/routes";
 import { moreRoutes } from "../screens/signed-in/More/routes";
+import { requestRoutes } from "../screens/signed-in/Requests/routes";
 import { settingsRoutes } from "../screens/signed-in/Settings/routes";
 import { subscriptionRoutes } from "../screens/signed-in/Subscription/routes";
 import { signInRoutes } from "../screens/signed-out/SignIn/routes";
@@ -20,4 +22,6 @@ export const routes = [
   ...homeRoutes,
   ...moreRoutes,
   ...customerRoutes,
+  ...referralRoutes,
+  ...requestRoutes,
 ];

@@ -8,6 +8,8 @@ import { cleanSingleLineText, foldText } from "./text.js";
 
 const MAX_PREFIX_LENGTH = 20;
 const MAX_PAIR_PREFIX_LENGTH = 3;
+const MIN_SUGGESTION_WORD_LENGTH = 3;
+const MAX_SUGGESTION_KEY_COUNT = 10;
 const PHONE_TEXT_PATTERN = /^(tel:)?[\d\s+\p{P}]+$/u;
 
 function truncateTerm(term, maxLength = MAX_PREFIX_LENGTH) {
@@ -96,4 +98,10 @@ export function matchesSearch(customer, text) {
   const terms = listTerms(customer);
   const startsTerm = (word) => terms.some((term) => term.startsWith(word));
   return listInterpretations(text).some((words) => words.every(startsTerm));
+}
+
+/** Returns the `array-contains-any` values for customers who share any word with `text`. */
+export function listSuggestionKeys(text) {
+  const words = listWords(text).filter(({ length }) => length >= MIN_SUGGESTION_WORD_LENGTH);
+  return [...new Set(words.map((word) => truncateTerm(word)))].slice(0, MAX_SUGGESTION_KEY_COUNT);
 }

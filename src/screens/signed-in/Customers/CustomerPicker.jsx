@@ -46,6 +46,7 @@ export default function CustomerPicker({
   query,
   title = "Recent customers",
   detail,
+  titleAction,
   searchLabel = "Name, phone or email",
   onSearchTextChange,
   intro,
@@ -77,7 +78,11 @@ export default function CustomerPicker({
         <OfflineSearchNotice savedCustomerCount={savedCustomerCount} />
       ) : null}
       {rows.length > 0 ? (
-        <Section title={isSearching ? "Matches" : title} detail={isSearching ? null : detail} />
+        <Section
+          title={isSearching ? "Matches" : title}
+          detail={isSearching ? null : detail}
+          action={titleAction}
+        />
       ) : null}
     </>
   );

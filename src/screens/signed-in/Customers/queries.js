@@ -2,7 +2,7 @@ import { getCollectionPath, getRecordPath } from "../../../store/queries";
 
 const SUGGESTION_COUNT = 8;
 /** A section of the customer page shows three rows. The fourth tells it that there are more. */
-const HISTORY_PAGE_SIZE = 4;
+export const HISTORY_PAGE_SIZE = 4;
 
 export function getCustomerPath(businessId, customerId) {
   return getRecordPath(businessId, "customers", customerId);

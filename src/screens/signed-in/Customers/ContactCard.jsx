@@ -1,0 +1,78 @@
+import { useNavigation } from "@react-navigation/native";
+import { useDispatch } from "react-redux";
+import { formatPhone } from "sentby-functions/contracts/contacts.js";
+import ListCard from "../../../components/composites/ListCard";
+import ListRow from "../../../components/composites/ListRow";
+import Icon from "../../../components/primitives/Icon";
+import IconButton from "../../../components/primitives/IconButton";
+import { useServices } from "../../../services/ServicesContext";
+import { useAccount } from "../../../store/hooks/useAccount";
+import { showSnackbar } from "../../../store/overlaySlice";
+import { styles } from "./styles";
+
+function ContactRow({ icon, ...rowProps }) {
+  return (
+    <ListRow
+      leading={<Icon name={icon} tone="primary" />}
+      style={styles.contactRow}
+      {...rowProps}
+    />
+  );
+}
+
+export default function ContactCard({ customer }) {
+  const navigation = useNavigation();
+  const dispatch = useDispatch();
+  const { links } = useServices();
+  const { countryCode, hasPermission } = useAccount();
+  const { phone, email } = customer;
+  const phoneText = phone && formatPhone(phone, countryCode);
+
+  function openUrl(url, deed) {
+    links.openUrl(url).catch(() => dispatch(showSnackbar(`This device can’t ${deed}.`)));
+  }
+
+  if (!phone && !email) {
+    const canEdit = hasPermission("requestReviews");
+    const editCustomer = () => navigation.push("CustomerForm", { customerId: customer.id });
+    return (
+      <ListCard>
+        <ContactRow
+          icon="call-outline"
+          title={canEdit ? "Add a phone or email" : "No phone or email"}
+          chevron={canEdit}
+          onPress={canEdit ? editCustomer : undefined}
+        />
+      </ListCard>
+    );
+  }
+
+  return (
+    <ListCard>
+      {phone ? (
+        <ContactRow
+          icon="call-outline"
+          title={phoneText}
+          aria-label={`Call ${phoneText}`}
+          onPress={() => openUrl(`tel:${phone}`, "make calls")}
+          action={
+            <IconButton
+              variant="text"
+              icon="chatbubble-outline"
+              label={`Text ${phoneText}`}
+              onPress={() => openUrl(`sms:${phone}`, "send texts")}
+            />
+          }
+        />
+      ) : null}
+      {email ? (
+        <ContactRow
+          icon="mail-outline"
+          title={email}
+          aria-label={`Email ${email}`}
+          onPress={() => openUrl(`mailto:${email}`, "send emails")}
+        />
+      ) : null}
+    </ListCard>
+  );
+}

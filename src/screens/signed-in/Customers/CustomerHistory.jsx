@@ -1,0 +1,105 @@
+import { useNavigation } from "@react-navigation/native";
+import ListPreview from "../../../components/composites/ListPreview";
+import Section from "../../../components/composites/Section";
+import Button from "../../../components/primitives/Button";
+import Text from "../../../components/primitives/Text";
+import { useAccount } from "../../../store/hooks/useAccount";
+import { useList } from "../../../store/hooks/useList";
+import { getReferrerAnswersQuery } from "../Referrals/queries";
+import ReferredCustomerRow from "../Referrals/ReferredCustomerRow";
+import CustomerReviewCard from "./CustomerReviewCard";
+import { getCustomerHistoryQuery, HISTORY_PAGE_SIZE } from "./queries";
+import SavedDealRow from "./SavedDealRow";
+import ThankYouNoteCard from "./ThankYouNoteCard";
+
+const SECTIONS = [
+  {
+    title: "Reviews",
+    collectionName: "reviews",
+    timeFieldName: "createdAt",
+    rowComponent: CustomerReviewCard,
+    emptyText: "No review yet.",
+  },
+  {
+    title: "Saved deals",
+    collectionName: "dealSaves",
+    timeFieldName: "savedAt",
+    rowComponent: SavedDealRow,
+    isGrouped: true,
+    emptyText: "No saved deals yet.",
+  },
+  {
+    title: "Thank-you notes",
+    collectionName: "thankYouNotes",
+    timeFieldName: "createdAt",
+    rowComponent: ThankYouNoteCard,
+    emptyText: "No notes yet.",
+  },
+];
+
+function HistoryRows({ list, emptyText, ...previewProps }) {
+  return (
+    <ListPreview
+      list={list}
+      limit={list.hasMore ? list.rows.length - 1 : undefined}
+      empty={<Text tone="secondary">{emptyText}</Text>}
+      {...previewProps}
+    />
+  );
+}
+
+function HistorySection({ customerId, section }) {
+  const { businessId } = useAccount();
+  const list = useList(getCustomerHistoryQuery(businessId, customerId, section));
+  const { title, rowComponent, isGrouped = false, emptyText } = section;
+  return (
+    <Section title={title}>
+      <HistoryRows
+        list={list}
+        rowComponent={rowComponent}
+        grouped={isGrouped}
+        emptyText={emptyText}
+      />
+      {list.hasMore ? (
+        <Button
+          variant="text"
+          label="Show more"
+          aria-label={`Show more ${title.toLowerCase()}`}
+          loading={list.isLoadingMore}
+          onPress={list.loadMore}
+        />
+      ) : null}
+    </Section>
+  );
+}
+
+function ReferralsSection({ customerId, firstName, referralCount }) {
+  const navigation = useNavigation();
+  const { businessId } = useAccount();
+  const query = getReferrerAnswersQuery(businessId, customerId);
+  const list = useList({ ...query, pageSize: HISTORY_PAGE_SIZE });
+  const seeAllAction = {
+    label: `See all ${referralCount}`,
+    onPress: () => navigation.push("ReferrerAnswers", { referrerKey: customerId }),
+  };
+  return (
+    <Section title={`People ${firstName} sent`} action={list.hasMore && seeAllAction}>
+      <HistoryRows list={list} rowComponent={ReferredCustomerRow} emptyText="No referrals yet." />
+    </Section>
+  );
+}
+
+export default function CustomerHistory({ customerId, firstName, referralCount }) {
+  return (
+    <>
+      <ReferralsSection
+        customerId={customerId}
+        firstName={firstName}
+        referralCount={referralCount}
+      />
+      {SECTIONS.map((section) => (
+        <HistorySection key={section.collectionName} customerId={customerId} section={section} />
+      ))}
+    </>
+  );
+}

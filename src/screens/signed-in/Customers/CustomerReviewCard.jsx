@@ -1,0 +1,34 @@
+import { useNavigation } from "@react-navigation/native";
+import { capitalizeText, formatDay } from "sentby-functions/contracts/formatting.js";
+import Badge from "../../../components/primitives/Badge";
+import Card from "../../../components/primitives/Card";
+import Row from "../../../components/primitives/Row";
+import Stars from "../../../components/primitives/Stars";
+import Text from "../../../components/primitives/Text";
+import { useAccount } from "../../../store/hooks/useAccount";
+
+const BADGES = {
+  none: { label: "Stars only", tone: "neutral" },
+  awaiting: { label: "Awaiting approval", tone: "warning" },
+  approved: { label: "Published", tone: "success" },
+  hidden: { label: "Text hidden", tone: "neutral" },
+};
+
+export default function CustomerReviewCard({ row: review }) {
+  const navigation = useNavigation();
+  const { timeZone } = useAccount();
+  return (
+    <Card gap="sm" onPress={() => navigation.push("ReviewDetail", { reviewId: review.id })}>
+      <Row wrap gap="sm" justify="space-between">
+        <Row gap="sm">
+          <Stars value={review.stars} />
+          <Text variant="caption" tone="secondary">
+            {capitalizeText(formatDay(review.createdAt, timeZone))}
+          </Text>
+        </Row>
+        <Badge {...BADGES[review.textStatus]} />
+      </Row>
+      {review.text ? <Text numberOfLines={4}>{review.text}</Text> : null}
+    </Card>
+  );
+}

@@ -1,0 +1,17 @@
+import { listSuggestionKeys } from "sentby-functions/contracts/customerSearch.js";
+import { useAccount } from "../../../store/hooks/useAccount";
+import { useList } from "../../../store/hooks/useList";
+import CustomerPicker from "./CustomerPicker";
+import { getCustomerSuggestionsQuery } from "./queries";
+
+/** A `CustomerPicker` that starts with the customers who share a word with `similarTo`, if any. */
+export default function SuggestedCustomerPicker({ similarTo, ...pickerProps }) {
+  const { businessId } = useAccount();
+  const query = getCustomerSuggestionsQuery(businessId, listSuggestionKeys(similarTo));
+  const { status, rows } = useList(query);
+  const mayHaveSuggestions =
+    query !== null &&
+    (status === "loading" || rows.some(({ id }) => id !== pickerProps.excludedId));
+  const suggestionProps = mayHaveSuggestions && { query, title: "Could it be?" };
+  return <CustomerPicker {...pickerProps} {...suggestionProps} />;
+}

@@ -1,0 +1,89 @@
+import { useCallback } from "react";
+import { formatCount } from "sentby-functions/contracts/formatting.js";
+import ActionSheet from "../../../components/composites/ActionSheet";
+import Screen from "../../../components/composites/Screen";
+import { useAccount } from "../../../store/hooks/useAccount";
+import { useOperation } from "../../../store/hooks/useOperation";
+import { useSummary } from "../../../store/hooks/useSummary";
+import { useDisclosure } from "../../../utils/useDisclosure";
+import { useListSelection } from "../../../utils/useListSelection";
+import CustomerListDetail from "./CustomerListDetail";
+import CustomerPicker from "./CustomerPicker";
+import { getCustomersByNameQuery } from "./queries";
+
+export default function Customers({ navigation }) {
+  const { businessId, isOwner, hasPermission } = useAccount();
+  const { data: summary } = useSummary();
+  const { blocker } = useOperation("createCustomer");
+  const { selectedId, select } = useListSelection("Customer", "customerId");
+  const selectCustomer = useCallback(({ id }) => select(id), [select]);
+  const menu = useDisclosure();
+  const canAdd = hasPermission("requestReviews");
+
+  const addAction = {
+    icon: "person-add-outline",
+    label: "Add customer",
+    disabled: Boolean(blocker),
+    hint: blocker?.message,
+    onPress: () => navigation.navigate("CustomerForm"),
+  };
+  const importAction = {
+    icon: "cloud-upload-outline",
+    label: "Import customers",
+    description: "From a spreadsheet or another app’s export",
+    onPress: () => navigation.navigate("ImportCustomers"),
+  };
+  const menuActions = [
+    {
+      icon: "paper-plane-outline",
+      label: "Ask several for a review",
+      description: "Pick customers and send to them at once",
+      onPress: () => navigation.navigate("BulkRequest"),
+    },
+    importAction,
+    isOwner && {
+      icon: "share-outline",
+      label: "Export your data",
+      description: "Customers, reviews and referrals",
+      onPress: () => navigation.navigate("ExportData"),
+    },
+  ];
+  const menuAction = { icon: "ellipsis-horizontal", label: "More actions", onPress: menu.open };
+
+  return (
+    <Screen
+      title="Customers"
+      scroll={false}
+      width="full"
+      headerActions={canAdd ? [menuAction] : []}
+      floatingAction={canAdd ? addAction : undefined}
+    >
+      <CustomerListDetail selectedId={selectedId}>
+        <CustomerPicker
+          query={getCustomersByNameQuery(businessId)}
+          title="Everyone"
+          detail={summary && formatCount(summary.customerCount ?? 0, "customer")}
+          rowProps={{ chevron: true }}
+          selectedId={selectedId}
+          onSelect={selectCustomer}
+          empty={
+            canAdd && {
+              message: "Add your first customer, or bring in the list you already have.",
+              action: {
+                label: importAction.label,
+                variant: "tonal",
+                onPress: importAction.onPress,
+              },
+            }
+          }
+        />
+      </CustomerListDetail>
+      <ActionSheet
+        visible={menu.isOpen}
+        title="Customers"
+        actions={menuActions}
+        onClose={menu.close}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,15 @@
+import { useNavigation } from "@react-navigation/native";
+import Link from "../../../components/primitives/Link";
+import { styles } from "./styles";
+
+export default function MatchLink({ answer }) {
+  const navigation = useNavigation();
+  return (
+    <Link
+      label="Match"
+      aria-label={`Match “${answer.referrerText}” to a customer`}
+      onPress={() => navigation.push("MatchAnswer", { customerId: answer.customerId })}
+      style={styles.matchLink}
+    />
+  );
+}

@@ -1,0 +1,61 @@
+import EmptyState from "../../../components/composites/EmptyState";
+import PagedList from "../../../components/composites/PagedList";
+import Screen from "../../../components/composites/Screen";
+import Section from "../../../components/composites/Section";
+import Button from "../../../components/primitives/Button";
+import { useAccount } from "../../../store/hooks/useAccount";
+import { useList } from "../../../store/hooks/useList";
+import CustomerListDetail from "../Customers/CustomerListDetail";
+import AnswerRow from "./AnswerRow";
+import { getAnswersQuery } from "./queries";
+import TopReferrers from "./TopReferrers";
+import { useReferralSelection } from "./useReferralSelection";
+
+export default function Referrals({ navigation }) {
+  const { businessId, hasPermission } = useAccount();
+  const answers = useList(getAnswersQuery(businessId));
+  const { selectedId, select, selectTally } = useReferralSelection();
+  const canRecord = hasPermission("requestReviews");
+  const recordAction = {
+    label: "Record an answer",
+    onPress: () => navigation.navigate("RecordAnswer"),
+  };
+
+  const header = answers.rows.length > 0 && (
+    <>
+      <TopReferrers selectedId={selectedId} onSelect={selectTally} />
+      <Section title="Answers" action={canRecord && { ...recordAction, icon: "add" }} />
+    </>
+  );
+  const emptyState = (
+    <EmptyState
+      icon="people-outline"
+      title="Find out who sends you business"
+      message="Every review request also asks “Who sent you?” The answers and your top referrers will show up here."
+      action={
+        canRecord && {
+          label: "Request a review",
+          onPress: () => navigation.navigate("RequestReview"),
+        }
+      }
+    >
+      {canRecord ? <Button variant="text" {...recordAction} /> : null}
+    </EmptyState>
+  );
+
+  return (
+    <Screen title="Who sent you" scroll={false} width="full">
+      <CustomerListDetail selectedId={selectedId}>
+        <PagedList
+          grouped
+          list={answers}
+          header={header}
+          rowComponent={AnswerRow}
+          rowProps={{ onSelect: select }}
+          selectedId={selectedId}
+          empty={emptyState}
+        />
+      </CustomerListDetail>
+    </Screen>
+  );
+}
