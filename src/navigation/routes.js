@@ -8,6 +8,8 @@ import { requestRoutes } from "../screens/signed-in/Requests/routes";
 import { settingsRoutes } from "../screens/signed-in/Settings/routes";
 import { subscriptionRoutes } from "../screens/signed-in/Subscription/routes";
 import { signInRoutes } from "../screens/signed-out/SignIn/routes";
+import { contentRoutes } from "../screens/signed-in/Content/routes";
+import { personalRoutes } from "../screens/signed-in/Personal/routes";
 
 /**
  * Every screen, as `{ name, component, areas, help, isInitial?, tab?, getPrefetchQueries? }`.
@@ -24,4 +26,6 @@ export const routes = [
   ...customerRoutes,
   ...referralRoutes,
   ...requestRoutes,
+  ...contentRoutes,
+  ...personalRoutes,
 ];

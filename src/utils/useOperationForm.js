@@ -52,24 +52,36 @@ export function useOperationForm({
     return () => setFieldNames((names) => names.filter((otherName) => otherName !== name));
   }, []);
 
-  function executeOperation(values) {
-    return operation.execute(toInput(values), {
-      successMessage,
+  function executeOperation(action, values) {
+    return action.operation.execute(action.toInput(values), {
+      successMessage: action.successMessage,
       onSuccess: (result) => {
         isSavedRef.current = true;
         form.reset(clearOnSuccess ? defaultValues : values);
-        return onSuccess?.(result, values);
+        return action.onSuccess?.(result, values);
       },
     });
   }
 
-  async function submit() {
+  /** Submits the same fields to a second `{ operation, toInput, successMessage, onSuccess }`. */
+  async function submitTo(action) {
     // The return key reaches this function even while the submit button is disabled.
-    if (operation.blocker || operation.isPending) return;
-    await form.handleSubmit(executeOperation)();
+    if (action.operation.blocker || action.operation.isPending) return;
+    await form.handleSubmit((values) => executeOperation(action, values))();
   }
+
+  const submit = () => submitTo({ operation, toInput, successMessage, onSuccess });
 
   const hasUnsavedChanges = () => isDirty && !isSavedRef.current;
 
-  return { ...form, operation, submit, isDirty, hasUnsavedChanges, fieldNames, registerFieldName };
+  return {
+    ...form,
+    operation,
+    submit,
+    submitTo,
+    isDirty,
+    hasUnsavedChanges,
+    fieldNames,
+    registerFieldName,
+  };
 }

@@ -1,4 +1,4 @@
-import { CONTENT_TYPES, isLive } from "../contracts/content.js";
+import { CONTENT_TYPES, getContentPagePath, isLive } from "../contracts/content.js";
 import {
   CONTENT_TYPE_TILES,
   formatContentCaption,
@@ -21,7 +21,7 @@ function buildPublicItem({ services, business, now }, content) {
     photoUrl,
     ...CONTENT_TYPE_TILES[type],
     caption: formatContentCaption(content, business.timeZone, now),
-    action: label && { label, url: getPageUrl(services, `/b/${business.id}/deals/${id}`) },
+    action: label && { label, url: getPageUrl(services, getContentPagePath(business.id, content)) },
   };
 }
 

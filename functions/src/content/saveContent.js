@@ -48,9 +48,10 @@ export async function publishContent(scope) {
   updateContentRecord(scope, content, { ...changes, ...publicationChanges });
 }
 
-/** Edits an item without changing when it is published. A later end revives an ended item. */
+/** Edits an item. Only `publishAt` changes its schedule, and a later end revives an ended item. */
 export async function updateContent(scope) {
   const { input, now } = scope;
+  if (input.publishAt !== undefined) return publishContent(scope);
   const content = await requireRecord(scope, "content", input.contentId);
   const changes = await buildContentChanges(scope, content);
   const isEndChanged = "endsAt" in changes && Number(changes.endsAt) !== Number(content.endsAt);

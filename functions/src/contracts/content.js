@@ -47,3 +47,8 @@ export function findScheduleError({ publishAt, endsAt }, now) {
   }
   return null;
 }
+
+/** A deal has its own page. Every other type is on the business's public page. */
+export function getContentPagePath(businessId, { id, type }) {
+  return type === "deal" ? `/b/${businessId}/deals/${id}` : `/b/${businessId}`;
+}

@@ -1,10 +1,13 @@
+import { chunk } from "es-toolkit";
 import { FieldPath } from "firebase-admin/firestore";
 import { CONTENT_TYPE_LABELS } from "../contracts/content.js";
 import { getCollection } from "../core/records.js";
 import { getUserReference } from "../users/userRecords.js";
 import { claimFanOutJob, saveFanOutProgress } from "./fanOutJobs.js";
 
-export const FOLLOWER_PAGE_SIZE = 500;
+// A page costs one query and one checkpoint. Its chunks are read and sent concurrently.
+export const FOLLOWER_PAGE_SIZE = 4000;
+const CHUNK_SIZE = 500;
 const MAX_RESUMED_JOB_COUNT = 20;
 
 /** The id and time depend only on the job, so a page that is sent twice changes no inbox. */
@@ -37,7 +40,6 @@ async function listFollowerIds(scope, cursor) {
 }
 
 async function notifyUsers(scope, userIds, notification) {
-  if (userIds.length === 0) return;
   const { firestore, pushService } = scope.services;
   const references = userIds.map((userId) => getUserReference(scope, userId));
   const users = await firestore.getAll(...references, { fieldMask: ["notificationSettings"] });
@@ -57,7 +59,9 @@ export async function notifyFollowers(services, { businessId, contentId }) {
   let { cursor } = job;
   while (true) {
     const followerIds = await listFollowerIds(scope, cursor);
-    await notifyUsers(scope, followerIds, notification);
+    await Promise.all(
+      chunk(followerIds, CHUNK_SIZE).map((userIds) => notifyUsers(scope, userIds, notification)),
+    );
     if (followerIds.length < FOLLOWER_PAGE_SIZE) break;
     cursor = followerIds.at(-1);
     if (!(await saveFanOutProgress(services, job, cursor))) return;

@@ -65,8 +65,8 @@ test("does not publish at the old time after rescheduling", async () => {
 
 test("publishes once after rescheduling 10:00, 10:05, 10:00", async () => {
   const { owner, contentId, listSends } = await createScheduledFixture();
-  await owner.publishContent({ contentId, publishAt: parsePacificTime("10:05") });
-  await owner.publishContent({ contentId, publishAt: parsePacificTime("10:00") });
+  await owner.updateContent({ contentId, publishAt: parsePacificTime("10:05") });
+  await owner.updateContent({ contentId, publishAt: parsePacificTime("10:00") });
 
   await runJobsAt(parsePacificTime("10:00"));
   await runJobsAt(parsePacificTime("10:05"));

@@ -66,7 +66,7 @@ export const contentContracts = {
   updateContent: {
     access: "publish",
     requiresSubscription: true,
-    schema: createBusinessInputSchema({ contentId: idSchema, ...changesShape }),
+    schema: createBusinessInputSchema({ contentId: idSchema, ...changesShape, publishAt }),
   },
   deleteContent: {
     access: "publish",

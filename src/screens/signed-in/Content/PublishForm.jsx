@@ -1,0 +1,82 @@
+import { Keyboard } from "react-native";
+import { CONTENT_TYPE_LABELS, isUnpublished } from "sentby-functions/contracts/content.js";
+import Form from "../../../components/composites/Form";
+import FormNotice from "../../../components/composites/FormNotice";
+import OperationButton from "../../../components/composites/OperationButton";
+import OperationNotice from "../../../components/composites/OperationNotice";
+import Screen from "../../../components/composites/Screen";
+import Button from "../../../components/primitives/Button";
+import ButtonRow from "../../../components/primitives/ButtonRow";
+import Notice from "../../../components/primitives/Notice";
+import Stack from "../../../components/primitives/Stack";
+import { useDisclosure } from "../../../utils/useDisclosure";
+import ContentFields from "./ContentFields";
+import PreviewSheet from "./PreviewSheet";
+import { usePublishForm } from "./usePublishForm";
+
+const DATE_FIELD_NAMES = ["startsAt", "endsAt", "publishAt"];
+
+export default function PublishForm({ content }) {
+  const { form, action, validate, draftOperation, saveDraft } = usePublishForm(content);
+  const preview = useDisclosure();
+  const isPublished = content !== null && !isUnpublished(content);
+  const { errors } = form.formState;
+
+  function openPreview() {
+    Keyboard.dismiss();
+    return validate(() => {
+      form.operation.reset();
+      preview.open();
+    });
+  }
+
+  // A refusal that names a field closes the preview, to show that field.
+  if (preview.isOpen && form.operation.error?.fieldName) preview.close();
+
+  const footer = (
+    <Stack gap="sm">
+      {/* A date field cannot take the focus, so its error may be out of view. */}
+      {DATE_FIELD_NAMES.some((name) => errors[name]) ? (
+        <Notice tone="error" message="Check the dates above." />
+      ) : null}
+      <FormNotice form={form} />
+      {draftOperation.error ? <OperationNotice operation={draftOperation} /> : null}
+      {action.isEdit ? (
+        <ButtonRow>
+          <OperationButton operation={form.operation} label={action.label} onPress={form.submit} />
+          <Button variant="tonal" label="Preview" onPress={openPreview} />
+        </ButtonRow>
+      ) : (
+        <ButtonRow>
+          <OperationButton
+            operation={form.operation}
+            label={`Preview and ${action.label.toLowerCase()}`}
+            onPress={openPreview}
+          />
+          <OperationButton
+            operation={draftOperation}
+            variant="tonal"
+            label="Save draft"
+            onPress={saveDraft}
+          />
+        </ButtonRow>
+      )}
+    </Stack>
+  );
+
+  return (
+    <Screen
+      title={content ? `Edit ${CONTENT_TYPE_LABELS[content.type].toLowerCase()}` : "Publish"}
+      width="form"
+      backIcon="close"
+      footer={footer}
+    >
+      <Form form={form}>
+        <ContentFields control={form.control} isPublished={isPublished} />
+      </Form>
+      {preview.isOpen ? (
+        <PreviewSheet form={form} content={content} action={action} onClose={preview.close} />
+      ) : null}
+    </Screen>
+  );
+}
