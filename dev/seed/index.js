@@ -3,10 +3,12 @@ import { seedBusinesses } from "./businesses.js";
 import { seedCustomers } from "./customers.js";
 import { createDemoContext } from "./demoContext.js";
 import { seedContent } from "./content.js";
+import { seedRequests } from "./requests.js";
+import { seedReviews } from "./reviews.js";
 import { seedTeam } from "./team.js";
 
 // Steps run in order and write through the real operations, so every total is consistent.
-const steps = [seedBusinesses, seedTeam, seedCustomers, seedContent];
+const steps = [seedBusinesses, seedTeam, seedCustomers, seedReviews, seedRequests, seedContent];
 
 // `node dev/seed/index.js seedContent` runs only the named steps on a running backend.
 const stepNames = process.argv.slice(2);

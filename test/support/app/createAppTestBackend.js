@@ -1,13 +1,6 @@
-import { INBOX_URL } from "../../../dev/backend/addresses.js";
 import { createDevBackend } from "../../../dev/backend/createDevBackend.js";
 import { BUSINESS_INPUT, createFixtures, createUniqueEmail } from "../fixtures.js";
-
-/** Returns the messages that MailDev received for `address`, oldest first. */
-async function listInboxMessages(address) {
-  const response = await fetch(`${INBOX_URL}/api/email`);
-  const messages = await response.json();
-  return messages.filter(({ to }) => to.some((recipient) => recipient.address === address));
-}
+import { listInboxMessages } from "../inbox.js";
 
 /** The dev backend and the fixtures, on the project that the emulated functions serve. */
 export function createAppTestBackend() {

@@ -1,14 +1,11 @@
 import OperationNotice from "../../../components/composites/OperationNotice";
 import Button from "../../../components/primitives/Button";
-import { useAccount } from "../../../store/hooks/useAccount";
-import { useDocument } from "../../../store/hooks/useDocument";
-import { getRecordPath } from "../../../store/queries";
 import { useSendRequest } from "./mutations";
+import { useCustomer } from "./useCustomer";
 
 /** Sends the failed `request` again, to the contact that its customer has now. */
 export default function RetryRequestAction({ request }) {
-  const { businessId } = useAccount();
-  const customer = useDocument(getRecordPath(businessId, "customers", request.customerId)).data;
+  const customer = useCustomer(request.customerId);
   const { send, activeChannel, blocker, operations } = useSendRequest();
   return (
     <>

@@ -63,12 +63,16 @@ export function useSendRequest({ onSent } = {}) {
   const sendOperation = useOperation("sendReviewRequest");
   const confirmSendTime = useTextingHoursConfirm();
   const { reportOperation, sendFromOwnPhone } = useOwnPhoneSend(onSent);
-  const [activeChannel, setActiveChannel] = useState(null);
+  const [lastChannel, setLastChannel] = useState(null);
+  const [isComposing, setIsComposing] = useState(false);
   const [composerError, setComposerError] = useState(null);
 
   async function finishSend(target, result) {
     if (!result.isFromOwnPhone) return onSent?.();
-    if ((await sendFromOwnPhone(target, result)) === "unavailable") {
+    setIsComposing(true);
+    const outcome = await sendFromOwnPhone(target, result);
+    setIsComposing(false);
+    if (outcome === "unavailable") {
       const { noun } = MESSAGE_CHANNELS[target.channel];
       setComposerError({ message: `This device isn’t set up to send ${noun}s.` });
     }
@@ -79,7 +83,7 @@ export function useSendRequest({ onSent } = {}) {
     if (!(await confirmSendTime(channel))) return;
     setComposerError(null);
     reportOperation.reset();
-    setActiveChannel(channel);
+    setLastChannel(channel);
     await sendOperation.execute(
       { customerId: customer.id, channel, fromOwnPhone },
       {
@@ -87,12 +91,11 @@ export function useSendRequest({ onSent } = {}) {
         onSuccess: (result) => finishSend(target, result),
       },
     );
-    setActiveChannel(null);
   }
 
   return {
     send,
-    activeChannel,
+    activeChannel: sendOperation.isPending || isComposing ? lastChannel : null,
     blocker: sendOperation.blocker,
     operations: [sendOperation, reportOperation, { error: composerError }],
   };

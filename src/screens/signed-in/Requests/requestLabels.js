@@ -1,5 +1,10 @@
 import { formatDay } from "sentby-functions/contracts/formatting.js";
 import { getFirstName } from "sentby-functions/contracts/names.js";
+import {
+  findMessageBlocker,
+  formatCooldownEnd,
+} from "sentby-functions/contracts/reviewRequests.js";
+import { formatCustomerContact } from "../Customers/formatCustomerContact";
 
 const CHANNEL_VERBS = { sms: "Texted", email: "Emailed", qr: "Scanned" };
 const FAILURE_LABELS = { sms: "Text failed", email: "Email failed" };
@@ -30,4 +35,20 @@ export function describeRequest({ channel, status, sentAt, sentByName }, timeZon
   return [`${action} ${formatDay(sentAt, timeZone)}`, getFirstName(sentByName)]
     .filter(Boolean)
     .join(" · ");
+}
+
+/** Returns why `customer` cannot be texted or emailed now, or else their phone number or email. */
+export function describeAvailability(customer, { timeZone, countryCode }, now = Date.now()) {
+  if (customer.optedOut) return "Opted out of texts and emails";
+  if (!(customer.cooldownEndsAt > now)) return formatCustomerContact(customer, countryCode);
+  const askedText = formatDay(customer.lastRequestedAt, timeZone, now);
+  return `Asked ${askedText} · text or email after ${formatCooldownEnd(customer.cooldownEndsAt, timeZone, now)}`;
+}
+
+/** Returns the `findMessageBlocker` result of each message channel for `customer`. */
+export function getMessageBlockers(customer, timeZone, now = Date.now()) {
+  return {
+    sms: findMessageBlocker(customer, "sms", { now, timeZone }),
+    email: findMessageBlocker(customer, "email", { now, timeZone }),
+  };
 }
