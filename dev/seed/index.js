@@ -6,9 +6,18 @@ import { seedContent } from "./content.js";
 import { seedRequests } from "./requests.js";
 import { seedReviews } from "./reviews.js";
 import { seedTeam } from "./team.js";
+import { seedGroups } from "./groups.js";
 
 // Steps run in order and write through the real operations, so every total is consistent.
-const steps = [seedBusinesses, seedTeam, seedCustomers, seedReviews, seedRequests, seedContent];
+const steps = [
+  seedBusinesses,
+  seedTeam,
+  seedCustomers,
+  seedReviews,
+  seedRequests,
+  seedContent,
+  seedGroups,
+];
 
 // `node dev/seed/index.js seedContent` runs only the named steps on a running backend.
 const stepNames = process.argv.slice(2);

@@ -1,3 +1,4 @@
+import { customerFileHandlers } from "./customerFiles/operations.js";
 import { setupStepHandlers } from "./setupSteps/operations.js";
 import { problemReportHandlers } from "./problemReports/operations.js";
 import { accountHandlers } from "./accounts/operations.js";
@@ -9,6 +10,8 @@ import { customerHandlers } from "./customers/operations.js";
 import { referralHandlers } from "./referrals/operations.js";
 import { reviewHandlers } from "./reviews/operations.js";
 import { teamHandlers } from "./team/operations.js";
+import { groupHandlers } from "./groups/operations.js";
+import { deletionHandlers } from "./deletion/operations.js";
 
 /** Maps each name in `operationContracts` to its handler. */
 export const operationHandlers = {
@@ -16,6 +19,7 @@ export const operationHandlers = {
   ...businessHandlers,
   ...contentHandlers,
   ...customerHandlers,
+  ...customerFileHandlers,
   ...setupStepHandlers,
   ...referralHandlers,
   ...requestHandlers,
@@ -23,4 +27,6 @@ export const operationHandlers = {
   ...followerHandlers,
   ...reviewHandlers,
   ...teamHandlers,
+  ...groupHandlers,
+  ...deletionHandlers,
 };

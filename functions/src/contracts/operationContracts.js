@@ -1,3 +1,4 @@
+import { customerFileContracts } from "./operations/customerFiles.js";
 import { setupStepContracts } from "./operations/setupSteps.js";
 import { problemReportContracts } from "./operations/problemReports.js";
 import { accountContracts } from "./operations/accounts.js";
@@ -9,6 +10,8 @@ import { customerContracts } from "./operations/customers.js";
 import { referralContracts } from "./operations/referrals.js";
 import { reviewContracts } from "./operations/reviews.js";
 import { teamContracts } from "./operations/team.js";
+import { groupContracts } from "./operations/groups.js";
+import { deletionContracts } from "./operations/deletion.js";
 
 /**
  * Maps the name of every operation of `executeOperation` to its contract:
@@ -24,6 +27,7 @@ export const operationContracts = {
   ...businessContracts,
   ...contentContracts,
   ...customerContracts,
+  ...customerFileContracts,
   ...setupStepContracts,
   ...referralContracts,
   ...requestContracts,
@@ -31,4 +35,6 @@ export const operationContracts = {
   ...followerContracts,
   ...reviewContracts,
   ...teamContracts,
+  ...groupContracts,
+  ...deletionContracts,
 };

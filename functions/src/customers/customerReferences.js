@@ -6,6 +6,9 @@ import { setRequestStatus } from "../requests/requestRecords.js";
 // Every place that stores a customer's id, name or words. A new collection that does so must be
 // added to CUSTOMER_REFERENCES, or rename, merge and erasure will miss it.
 
+/** Top-level collections whose documents have a `businessId` and a `customerId`. */
+export const LINK_COLLECTION_NAMES = ["dealLinks", "referralLinks", "reviewLinks"];
+
 const ERASED_REVIEW_FIELDS = {
   text: null,
   textStatus: "none",
@@ -93,5 +96,5 @@ export const CUSTOMER_REFERENCES = [
     rewriteRecords: creditAnswers,
   },
   createLinkReference((scope) => getCollection(scope, "consumerLinks")),
-  ...["dealLinks", "referralLinks", "reviewLinks"].map(createTopLevelLinkReference),
+  ...LINK_COLLECTION_NAMES.map(createTopLevelLinkReference),
 ];

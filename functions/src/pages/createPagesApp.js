@@ -8,6 +8,7 @@ import { handleError, handleNotFound } from "./errorPages.js";
 import { parseBody } from "./parseBody.js";
 import { createPublicPageRouter } from "./publicPageRouter.js";
 import { setSecurityHeaders } from "./securityHeaders.js";
+import { createGroupRouter } from "../groups/router.js";
 
 const routerFactories = [
   createImageRouter,
@@ -15,6 +16,7 @@ const routerFactories = [
   createBillingRouter,
   createReviewLinkRouter,
   createPublicPageRouter,
+  createGroupRouter,
 ];
 
 export function createPagesApp(services) {

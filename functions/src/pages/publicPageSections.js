@@ -1,7 +1,9 @@
 import { dealsSection, updatesSection } from "../content/liveContent.js";
+import { groupsSection } from "../groups/publicPageSection.js";
+import { teamSection } from "../team/publicPageSection.js";
 
 /**
  * The public business page's sections besides its reviews, in display order. Each is
  * `{ slot, templateName, load }`; see docs/pages.md.
  */
-export const publicPageSections = [dealsSection, updatesSection];
+export const publicPageSections = [dealsSection, updatesSection, teamSection, groupsSection];

@@ -1,0 +1,4 @@
+import { deleteAccount, listSoleOwnedBusinesses } from "./deleteAccount.js";
+import { deleteBusiness } from "./deleteBusiness.js";
+
+export const deletionHandlers = { listSoleOwnedBusinesses, deleteAccount, deleteBusiness };
