@@ -1,8 +1,8 @@
+import { createHash } from "node:crypto";
 import { z } from "zod";
 import { SUBSCRIPTION_STATUSES } from "../contracts/access.js";
 import { createBusinessInputSchema, instantSchema } from "../contracts/fields.js";
 import { runBusinessTransaction, updateBusiness } from "../core/businessScope.js";
-import { createKeyedHash } from "../core/crypto.js";
 import { queryDocuments } from "../core/documents.js";
 import { parseInput } from "../core/input.js";
 import { createRecord, findRecord, getCollection } from "../core/records.js";
@@ -36,7 +36,8 @@ export async function applyBillingEvent(services, input) {
     const message = `occurredAt=${event.occurredAt.getTime()} is in the future`;
     throw createFieldRefusal("occurredAt", message);
   }
-  const id = createKeyedHash(services, "billingEvent", event.eventId);
+  // Not a keyed hash, so that `npm run admin` needs none of the server's secrets.
+  const id = createHash("sha256").update(event.eventId).digest("hex");
 
   return runBusinessTransaction(services, businessId, async (scope) => {
     if (await findRecord(scope, "billingEvents", id)) return { outcome: "duplicate" };
