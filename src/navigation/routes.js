@@ -5,6 +5,7 @@ import { customerRoutes } from "../screens/signed-in/Customers/routes";
 import { homeRoutes } from "../screens/signed-in/Home/routes";
 import { moreRoutes } from "../screens/signed-in/More/routes";
 import { requestRoutes } from "../screens/signed-in/Requests/routes";
+import { reviewRoutes } from "../screens/signed-in/Reviews/routes";
 import { settingsRoutes } from "../screens/signed-in/Settings/routes";
 import { subscriptionRoutes } from "../screens/signed-in/Subscription/routes";
 import { signInRoutes } from "../screens/signed-out/SignIn/routes";
@@ -26,6 +27,7 @@ export const routes = [
   ...customerRoutes,
   ...referralRoutes,
   ...requestRoutes,
+  ...reviewRoutes,
   ...contentRoutes,
   ...personalRoutes,
 ];

@@ -37,6 +37,11 @@ export function createFakeSharing() {
       calls.push({ type: "url", url });
     },
 
+    async shareText(text) {
+      assertString("text", text);
+      calls.push({ type: "text", text });
+    },
+
     async shareFile(file) {
       assertString("fileName", file.fileName);
       assertString("mimeType", file.mimeType);

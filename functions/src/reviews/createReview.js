@@ -4,11 +4,11 @@ import { createRecord } from "../core/records.js";
 import { notifyOfReview } from "./notifyOfReview.js";
 
 /**
- * Stores a review of `scope.business`, adds it to Home's updates and notifies the team after the
- * commit. `stars` and `text` are already parsed by `reviewShape`. `overrides` add fields or an `id`.
+ * Stores a review of `scope.business` and adds it to Home's updates. `stars` and `text` are already
+ * parsed by `reviewShape`. `overrides` add fields or an `id`.
  */
-export function createReview(scope, { customer, stars, text = null, request, ...overrides }) {
-  const { services, business, now } = scope;
+export function createReviewRecord(scope, { customer, stars, text = null, request, ...overrides }) {
+  const { business, now } = scope;
   const review = createRecord(scope, "reviews", {
     requestId: request?.id ?? null,
     customerId: customer.id,
@@ -28,6 +28,13 @@ export function createReview(scope, { customer, stars, text = null, request, ...
     ...overrides,
   });
   recordActivity(scope, { kind: "review", refId: review.id, customer, stars });
-  scope.transaction.afterCommit(() => notifyOfReview({ services, business }, review));
+  return review;
+}
+
+/** Calls `createReviewRecord` with `fields` and notifies the team after the commit. */
+export function createReview(scope, fields) {
+  const { services, business, transaction } = scope;
+  const review = createReviewRecord(scope, fields);
+  transaction.afterCommit(() => notifyOfReview({ services, business }, review));
   return review;
 }

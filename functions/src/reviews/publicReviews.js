@@ -1,4 +1,5 @@
 import { FieldPath } from "firebase-admin/firestore";
+import { ERASED_CUSTOMER_NAME } from "../contracts/customers.js";
 import { idSchema } from "../contracts/fields.js";
 import { formatCount, formatMonth } from "../contracts/formatting.js";
 import { getPublicName } from "../contracts/names.js";
@@ -12,8 +13,9 @@ const CURSOR_PATTERN = /^(\d{1,13})\.(.+)$/;
 
 /** The only fields of a review that leave the business. */
 function toPublicReview({ business }, review) {
+  const isErased = review.customerName === ERASED_CUSTOMER_NAME;
   return {
-    authorName: getPublicName(review.customerName),
+    authorName: isErased ? "A customer" : getPublicName(review.customerName),
     stars: review.stars,
     text: review.textStatus === "approved" ? review.text : null,
     replyText: review.reply?.text ?? null,

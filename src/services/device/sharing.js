@@ -8,6 +8,10 @@ export const sharing = {
     await Share.share(Platform.OS === "ios" ? { url } : { message: url });
   },
 
+  async shareText(text) {
+    await Share.share({ message: text });
+  },
+
   async shareFile({ fileName, mimeType, text, base64 }) {
     // A name derived from a business name may contain path or URI delimiters.
     const file = new File(Paths.cache, fileName.replace(/[\\/:*?"<>|#%]/g, "-"));

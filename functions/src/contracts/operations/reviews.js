@@ -12,14 +12,14 @@ import {
   REPORT_REASON_LABELS,
 } from "../reviews.js";
 
-export const hideShape = { reason: z.enum(Object.keys(HIDE_REASON_LABELS), "Choose a reason.") };
+const hideShape = { reason: z.enum(Object.keys(HIDE_REASON_LABELS), "Choose a reason.") };
 
-export const reportShape = {
+const reportShape = {
   reason: z.enum(Object.keys(REPORT_REASON_LABELS), "Choose a reason."),
   details: createOptionalTextSchema({ maxLength: MAX_REPORT_DETAILS_LENGTH, isMultiline: true }),
 };
 
-export const replyShape = {
+const replyShape = {
   text: createRequiredTextSchema({
     maxLength: MAX_REPLY_LENGTH,
     isMultiline: true,

@@ -1,20 +1,13 @@
 import { Image } from "expo-image";
 import { StyleSheet, View } from "react-native";
-import { getInitials } from "sentby-functions/contracts/names.js";
+import { getAvatarTone, getInitials } from "sentby-functions/contracts/names.js";
 import { useAppTheme } from "../../../utils/useAppTheme";
 import Text from "../Text";
-
-const AVATAR_TONES = ["primary", "success", "warning"];
-
-function getToneForName(name) {
-  const checksum = [...name].reduce((sum, character) => sum + character.codePointAt(0), 0);
-  return AVATAR_TONES[checksum % AVATAR_TONES.length];
-}
 
 /** The initials stay under the image, so they show while it loads and when it cannot. */
 export default function Avatar({ name, imageUrl, size = 40, square = false }) {
   const { tones, radius } = useAppTheme();
-  const tone = getToneForName(name ?? "");
+  const tone = getAvatarTone(name);
   const frameStyle = {
     width: size,
     height: size,

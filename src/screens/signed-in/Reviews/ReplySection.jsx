@@ -1,0 +1,83 @@
+import { formatDay } from "sentby-functions/contracts/formatting.js";
+import { getFirstName } from "sentby-functions/contracts/names.js";
+import { useConfirm } from "../../../components/composites/DialogHost/useConfirm";
+import ListRow from "../../../components/composites/ListRow";
+import OperationButton from "../../../components/composites/OperationButton";
+import OperationNotice from "../../../components/composites/OperationNotice";
+import Avatar from "../../../components/primitives/Avatar";
+import Button from "../../../components/primitives/Button";
+import ButtonRow from "../../../components/primitives/ButtonRow";
+import Card from "../../../components/primitives/Card";
+import Text from "../../../components/primitives/Text";
+import { useAccount } from "../../../store/hooks/useAccount";
+import { useOperation } from "../../../store/hooks/useOperation";
+import { useDisclosure } from "../../../utils/useDisclosure";
+import ReplySheet from "./ReplySheet";
+
+export default function ReplySection({ review }) {
+  const { business, timeZone } = useAccount();
+  const confirm = useConfirm();
+  const deleteOperation = useOperation("deleteReviewReply");
+  const replySheet = useDisclosure();
+  const { reply } = review;
+  const { blocker } = deleteOperation;
+  const logo = <Avatar square name={business.name} imageUrl={business.logoUrl} />;
+
+  async function deleteReply() {
+    const isConfirmed = await confirm({
+      title: `Delete your reply to ${getFirstName(review.customerName)}?`,
+      message: "It disappears from your public page. The review stays.",
+      confirmLabel: "Delete reply",
+      destructive: true,
+    });
+    if (!isConfirmed) return;
+    await deleteOperation.execute({ reviewId: review.id }, { successMessage: "Reply deleted" });
+  }
+
+  return (
+    <>
+      {reply ? (
+        <Card>
+          <ListRow
+            padded={false}
+            leading={logo}
+            title="Your public reply"
+            subtitle={`${reply.authorName}, ${formatDay(reply.repliedAt, timeZone)}`}
+          />
+          <Text selectable>{reply.text}</Text>
+          {deleteOperation.error ? <OperationNotice operation={deleteOperation} /> : null}
+          <ButtonRow>
+            <Button
+              variant="tonal"
+              label="Edit reply"
+              icon="create-outline"
+              disabled={Boolean(blocker)}
+              hint={blocker?.message}
+              onPress={replySheet.open}
+            />
+            <OperationButton
+              operation={deleteOperation}
+              variant="danger"
+              label="Delete"
+              onPress={deleteReply}
+            />
+          </ButtonRow>
+        </Card>
+      ) : (
+        <Card padded={false}>
+          <ListRow
+            leading={logo}
+            title="Reply publicly"
+            titleTone={blocker ? "secondary" : "primary"}
+            subtitle="Shown under this review on your page"
+            chevron
+            disabled={Boolean(blocker)}
+            accessibilityHint={blocker?.message}
+            onPress={replySheet.open}
+          />
+        </Card>
+      )}
+      {replySheet.isOpen ? <ReplySheet review={review} onClose={replySheet.close} /> : null}
+    </>
+  );
+}

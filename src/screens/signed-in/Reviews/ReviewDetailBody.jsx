@@ -1,0 +1,52 @@
+import { capitalizeText, formatDateTime } from "sentby-functions/contracts/formatting.js";
+import QueryBoundary from "../../../components/composites/QueryBoundary";
+import Card from "../../../components/primitives/Card";
+import Text from "../../../components/primitives/Text";
+import { useAccount } from "../../../store/hooks/useAccount";
+import { useDocument } from "../../../store/hooks/useDocument";
+import ModerationBlockerNotice from "./ModerationBlockerNotice";
+import { getReviewPath } from "./queries";
+import ReplySection from "./ReplySection";
+import ReportNotice from "./ReportNotice";
+import ReviewActions from "./ReviewActions";
+import ReviewHeading from "./ReviewHeading";
+import { describeVisibility } from "./reviewLabels";
+import ReviewOrigin from "./ReviewOrigin";
+
+const MISSING_STATE = {
+  icon: "star-outline",
+  title: "This review was removed",
+  message: "It no longer shows on your page or counts toward your average.",
+};
+
+export default function ReviewDetailBody({ reviewId }) {
+  const { businessId, timeZone } = useAccount();
+  const reviewQuery = useDocument(getReviewPath(businessId, reviewId));
+  return (
+    <QueryBoundary query={reviewQuery} missing={MISSING_STATE}>
+      {(review) => (
+        <>
+          <Card>
+            <ReviewHeading
+              review={review}
+              timeText={capitalizeText(formatDateTime(review.createdAt, timeZone))}
+            />
+            {review.text ? (
+              <Text variant="lead" selectable>
+                {review.text}
+              </Text>
+            ) : null}
+            <Text variant="caption" tone="secondary">
+              {describeVisibility(review)}
+            </Text>
+            <ReportNotice review={review} />
+            <ModerationBlockerNotice />
+            <ReviewActions review={review} />
+          </Card>
+          <ReplySection review={review} />
+          <ReviewOrigin review={review} />
+        </>
+      )}
+    </QueryBoundary>
+  );
+}
