@@ -3,6 +3,7 @@ import { seedBusinesses } from "./businesses.js";
 import { seedCustomers } from "./customers.js";
 import { createDemoContext } from "./demoContext.js";
 import { seedContent } from "./content.js";
+import { seedReferrals } from "./referrals.js";
 import { seedRequests } from "./requests.js";
 import { seedReviews } from "./reviews.js";
 import { seedTeam } from "./team.js";
@@ -14,6 +15,7 @@ const steps = [
   seedTeam,
   seedCustomers,
   seedReviews,
+  seedReferrals,
   seedRequests,
   seedContent,
   seedGroups,
