@@ -11,6 +11,9 @@ import { subscriptionRoutes } from "../screens/signed-in/Subscription/routes";
 import { signInRoutes } from "../screens/signed-out/SignIn/routes";
 import { contentRoutes } from "../screens/signed-in/Content/routes";
 import { personalRoutes } from "../screens/signed-in/Personal/routes";
+import { deletionRoutes } from "../screens/signed-in/Deletion/routes";
+import { groupRoutes } from "../screens/signed-in/Groups/routes";
+import { teamRoutes } from "../screens/signed-in/Team/routes";
 
 /**
  * Every screen, as `{ name, component, areas, help, isInitial?, tab?, getPrefetchQueries? }`.
@@ -30,4 +33,7 @@ export const routes = [
   ...reviewRoutes,
   ...contentRoutes,
   ...personalRoutes,
+  ...teamRoutes,
+  ...groupRoutes,
+  ...deletionRoutes,
 ];

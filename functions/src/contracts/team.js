@@ -3,6 +3,8 @@ import { formatContact } from "./contacts.js";
 
 export const INVITATION_LIFETIME_DAYS = 7;
 
+export const ROLE_LABELS = { owner: "Owner", pro: "Pro" };
+
 /** The statuses of a membership document that is an invitation, and so has no user yet. */
 export const INVITATION_STATUSES = ["invited", "expired", "declined"];
 

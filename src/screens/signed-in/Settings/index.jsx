@@ -23,7 +23,8 @@ const APPEARANCE_OPTIONS = [
 
 export default function Settings({ navigation }) {
   const dispatch = useDispatch();
-  const { displayName } = useAccount().user;
+  const { user, business, isOwner } = useAccount();
+  const { displayName } = user;
   const appearance = useSelector(({ preferences }) => preferences.appearance);
   const nameSheet = useDisclosure();
 
@@ -56,6 +57,13 @@ export default function Settings({ navigation }) {
       </Section>
       <AboutSection />
       <SignOutButton variant="tonal" />
+      {isOwner ? (
+        <Button
+          variant="danger"
+          label={`Delete ${business.name}`}
+          onPress={() => navigation.navigate("DeleteBusiness")}
+        />
+      ) : null}
       <Button
         variant="danger"
         label="Delete account"

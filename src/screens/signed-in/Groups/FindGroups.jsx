@@ -1,0 +1,86 @@
+import { useState } from "react";
+import { formatCount } from "sentby-functions/contracts/formatting.js";
+import { GROUP_SEARCH_RADIUS_KM } from "sentby-functions/contracts/groups.js";
+import AreaPreview from "../../../components/composites/AreaPreview";
+import PagedList from "../../../components/composites/PagedList";
+import Screen from "../../../components/composites/Screen";
+import Section from "../../../components/composites/Section";
+import TownPicker from "../../../components/composites/TownPicker";
+import Card from "../../../components/primitives/Card";
+import { useAccount } from "../../../store/hooks/useAccount";
+import { useList } from "../../../store/hooks/useList";
+import { useOperationQuery } from "../../../store/hooks/useOperationQuery";
+import { formatDistance } from "../../../utils/distances";
+import GroupBlockerNotice from "./GroupBlockerNotice";
+import GroupCard from "./GroupCard";
+import { getGroupMembershipsQuery } from "./queries";
+
+function SearchResultRow({ row: group, memberships }) {
+  const { countryCode } = useAccount();
+  const distanceText = `${formatDistance(group.distanceKm, countryCode)} away`;
+  return (
+    <GroupCard
+      groupId={group.id}
+      name={group.name}
+      subtitle={[distanceText, group.townName].filter(Boolean).join(" · ")}
+      description={group.description}
+      status={memberships.find(({ groupId }) => groupId === group.id)?.status}
+    />
+  );
+}
+
+export default function FindGroups() {
+  const { businessId, business, countryCode } = useAccount();
+  const [locality, setLocality] = useState({
+    ...business.serviceArea,
+    townName: business.townName ?? "Your service area",
+  });
+  const position = { lat: locality.lat, lng: locality.lng };
+  const search = useOperationQuery("searchGroups", { position });
+  const memberships = useList(getGroupMembershipsQuery(businessId)).rows;
+
+  const groups = (search.data?.groups ?? []).map((group) => ({ ...group, id: group.groupId }));
+  const localityName = locality.townName ?? "Your location";
+  const radiusText = formatDistance(GROUP_SEARCH_RADIUS_KM, countryCode);
+  const countText = formatCount(groups.length, "group");
+
+  const header = (
+    <>
+      <TownPicker
+        label="Search near"
+        valueLabel={localityName}
+        explanation="Sentby reads your location once, to find groups near you."
+        onSelect={setLocality}
+      />
+      {groups.length > 0 ? (
+        <>
+          <Card padded={false}>
+            <AreaPreview
+              label={`Map: ${countText} near ${localityName}`}
+              center={position}
+              markers={groups.map(({ id, name, area }) => ({ id, title: name, ...area }))}
+            />
+          </Card>
+          <GroupBlockerNotice />
+          <Section title={countText} detail={`Within ${radiusText}`} />
+        </>
+      ) : null}
+    </>
+  );
+
+  return (
+    <Screen title="Find groups" scroll={false} width="form">
+      <PagedList
+        list={{ ...search, rows: groups }}
+        rowComponent={SearchResultRow}
+        rowProps={{ memberships }}
+        header={header}
+        empty={{
+          icon: "map-outline",
+          title: "No groups here yet",
+          message: `There’s none within ${radiusText}. Try another town, or tell us about your group with the ? button.`,
+        }}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,56 @@
+import { getGroupPagePath } from "sentby-functions/contracts/groups.js";
+import ListRow from "../../../components/composites/ListRow";
+import OperationButton from "../../../components/composites/OperationButton";
+import OperationNotice from "../../../components/composites/OperationNotice";
+import Badge from "../../../components/primitives/Badge";
+import Button from "../../../components/primitives/Button";
+import ButtonRow from "../../../components/primitives/ButtonRow";
+import Card from "../../../components/primitives/Card";
+import IconTile from "../../../components/primitives/IconTile";
+import Text from "../../../components/primitives/Text";
+import { useServices } from "../../../services/ServicesContext";
+import { useDeviceAction } from "../Reviews/mutations";
+import { useGroupAction } from "./mutations";
+
+const STATUS_BADGES = {
+  member: { label: "Member", tone: "success" },
+  requested: { label: "Requested", tone: "warning" },
+};
+
+/** `status` is that of the business's group membership, or undefined without one. */
+export default function GroupCard({ groupId, name, subtitle, description, status }) {
+  const { config, links } = useServices();
+  const { operation, ...buttonProps } = useGroupAction({ groupId, name, status });
+  const openAction = useDeviceAction(() =>
+    links.openPage(`${config.pagesBaseUrl}${getGroupPagePath(groupId)}`),
+  );
+
+  return (
+    <Card>
+      <ListRow
+        padded={false}
+        leading={<IconTile icon="business-outline" size={48} />}
+        title={name}
+        subtitle={subtitle}
+        trailing={status ? <Badge {...STATUS_BADGES[status]} /> : null}
+      />
+      {description ? <Text tone="secondary">{description}</Text> : null}
+      {operation.error || openAction.error ? (
+        <OperationNotice operations={[operation, openAction]} />
+      ) : null}
+      <ButtonRow equal>
+        <OperationButton
+          operation={operation}
+          aria-label={`${buttonProps.label}, ${name}`}
+          {...buttonProps}
+        />
+        <Button
+          variant="tonal"
+          label="View page"
+          aria-label={`View page, ${name}`}
+          onPress={() => openAction.execute()}
+        />
+      </ButtonRow>
+    </Card>
+  );
+}
