@@ -1,8 +1,3 @@
-/** Returns the token of a review link. */
-export function getLinkToken(url) {
-  return url.split("/").pop();
-}
-
 /** Returns the opt-out URL in the last message that the recording `mailer` accepted. */
 export function getLastOptOutUrl(mailer) {
   return mailer.sentMessages.at(-1).list.unsubscribe;
@@ -12,4 +7,21 @@ export function getLastOptOutUrl(mailer) {
 export function postOneClickUnsubscribe(url) {
   const body = new URLSearchParams({ "List-Unsubscribe": "One-Click" });
   return fetch(url, { method: "POST", body, redirect: "manual" });
+}
+
+/** Returns a time zone in which the real clock now shows `hour`, for the texting hours. */
+export function findTimeZoneAtHour(hour) {
+  const hoursBehindUtc = ((new Date().getUTCHours() - hour + 36) % 24) - 12;
+  // The sign in an Etc zone's name is the reverse of its UTC offset.
+  return `Etc/GMT${hoursBehindUtc < 0 ? "" : "+"}${hoursBehindUtc}`;
+}
+
+/** Leaves the customer of a business fixture with one failed email request. */
+export async function addFailedRequest({ services }, { owner, customer }) {
+  services.mailer.sendError = new Error("Connection refused");
+  const error = await owner
+    .sendReviewRequest({ customerId: customer.id, channel: "email" })
+    .catch((refusal) => refusal);
+  services.mailer.sendError = null;
+  if (error.details?.reason !== "send_failed") throw new Error("Expected reason=send_failed");
 }

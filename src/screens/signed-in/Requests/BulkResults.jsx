@@ -9,7 +9,6 @@ import Screen from "../../../components/composites/Screen";
 import Avatar from "../../../components/primitives/Avatar";
 import Badge from "../../../components/primitives/Badge";
 import Button from "../../../components/primitives/Button";
-import Stack from "../../../components/primitives/Stack";
 import { useAccount } from "../../../store/hooks/useAccount";
 import BulkSendButton from "./BulkSendButton";
 
@@ -83,26 +82,26 @@ export default function BulkResults({ bulkSend, customers }) {
   const unsentCustomers = customers.filter((customer) => !wasSent(customer));
   const hasSent = sentCustomers.length > 0;
 
-  const footer = (
-    <Stack gap="sm">
-      {operation.error ? <OperationNotice operation={operation} /> : null}
-      {Object.keys(MESSAGE_CHANNELS).map((channel) => (
-        <FollowUpButton key={channel} bulkSend={bulkSend} customers={customers} channel={channel} />
-      ))}
-      <Button label="Done" onPress={() => navigation.popToTop()} />
-    </Stack>
-  );
+  const doneButton = <Button label="Done" onPress={() => navigation.popToTop()} />;
 
   return (
-    <Screen title="Ask several" width="form" footer={footer}>
+    <Screen title="Ask several" width="form" footer={doneButton}>
       <EmptyState
         icon={hasSent ? "paper-plane-outline" : "alert-circle-outline"}
         tone={hasSent ? "success" : "warning"}
         title={`${sentCustomers.length} of ${customers.length} sent`}
-        message={
-          hasSent ? "Follow them in Reviews, under Requests pending." : "The reasons are below."
-        }
-      />
+        message={hasSent ? "They’re now under Requests pending." : "The reasons are below."}
+      >
+        {Object.keys(MESSAGE_CHANNELS).map((channel) => (
+          <FollowUpButton
+            key={channel}
+            bulkSend={bulkSend}
+            customers={customers}
+            channel={channel}
+          />
+        ))}
+      </EmptyState>
+      {operation.error ? <OperationNotice operation={operation} /> : null}
       <ListCard>
         {[...unsentCustomers, ...sentCustomers].map((customer) => (
           <ResultRow key={customer.id} customer={customer} result={resultsById[customer.id]} />

@@ -60,21 +60,24 @@ export default function PendingRequestRow({ row: request }) {
         onPress={customerId ? () => navigation.navigate("Customer", { customerId }) : undefined}
       />
       {status === "failed" ? <RetryRequestAction request={request} /> : null}
-      {isAwaitingConfirmation(request) ? <ConfirmSendAction request={request} /> : null}
-      <Row wrap justify="space-between">
-        <Text variant="caption" tone="secondary">
-          {status === "failed"
-            ? "Not delivered"
-            : `Link expires ${formatDay(request.expiresAt, timeZone)}`}
-        </Text>
-        <Link
-          label={cancelOperation.isPending ? "Canceling…" : "Cancel"}
-          aria-label={`Cancel request to ${recipientName}`}
-          disabled={cancelOperation.isPending || Boolean(cancelOperation.blocker)}
-          hint={cancelOperation.blocker?.message}
-          onPress={cancelRequest}
-        />
-      </Row>
+      {isAwaitingConfirmation(request) ? (
+        <ConfirmSendAction request={request} />
+      ) : (
+        <Row wrap justify="space-between">
+          <Text variant="caption" tone="secondary">
+            {status === "failed"
+              ? "Not delivered"
+              : `Link expires ${formatDay(request.expiresAt, timeZone)}`}
+          </Text>
+          <Link
+            label={cancelOperation.isPending ? "Canceling…" : "Cancel"}
+            aria-label={`Cancel request to ${recipientName}`}
+            disabled={cancelOperation.isPending || Boolean(cancelOperation.blocker)}
+            hint={cancelOperation.blocker?.message}
+            onPress={cancelRequest}
+          />
+        </Row>
+      )}
       {cancelOperation.error ? <OperationNotice operation={cancelOperation} /> : null}
     </Card>
   );

@@ -1,53 +1,50 @@
 import { useNavigation } from "@react-navigation/native";
 import { useEffect } from "react";
 import { getFirstName } from "sentby-functions/contracts/names.js";
-import EmptyState from "../../../components/composites/EmptyState";
 import Button from "../../../components/primitives/Button";
-import Stack from "../../../components/primitives/Stack";
+import IconTile from "../../../components/primitives/IconTile";
 import { useServices } from "../../../services/ServicesContext";
 import { useAnnouncement } from "../../../utils/useAnnouncement";
-import { useThemedStyles } from "../../../utils/useThemedStyles";
-import { createStyles } from "./styles";
+import QrLayout from "./QrLayout";
 
 const CLOSED_STATE = {
   icon: "time-outline",
   tone: "warning",
-  title: "This code no longer works",
+  title: "This code has ended",
   message: "It was canceled or has expired.",
 };
 
-/** Replaces the code once it is used up. The stars are left out, since the customer may be looking. */
+function getCompletedState(customerName) {
+  const title = `Thank you, ${getFirstName(customerName)}!`;
+  return { icon: "checkmark", tone: "success", title, message: "Your review is in." };
+}
+
+/** Replaces the code once it is used, canceled or expired. */
 export default function QrOutcomeView({ isCompleted, customerName, onShowNewCode }) {
   const navigation = useNavigation();
   const { haptics } = useServices();
-  const styles = useThemedStyles(createStyles);
-  const state = isCompleted
-    ? {
-        icon: "checkmark",
-        tone: "success",
-        title: `Thank you, ${getFirstName(customerName)}!`,
-        message: "Your review is in.",
-      }
+  const { icon, tone, title, message } = isCompleted
+    ? getCompletedState(customerName)
     : CLOSED_STATE;
-  useAnnouncement(state.title);
+  useAnnouncement(title);
 
   useEffect(() => {
     if (isCompleted) haptics.notifySuccess();
   }, [isCompleted, haptics]);
 
   return (
-    <Stack justify="center" style={styles.qrContent}>
-      <EmptyState {...state}>
-        <Stack gap="sm" style={styles.fullWidth}>
-          <Button label="Done" onPress={() => navigation.goBack()} />
-          <Button
-            variant="tonal"
-            icon="qr-code-outline"
-            label="Show a new code"
-            onPress={onShowNewCode}
-          />
-        </Stack>
-      </EmptyState>
-    </Stack>
+    <QrLayout
+      title={title}
+      message={message}
+      placeholder={<IconTile round icon={icon} tone={tone} size={128} />}
+    >
+      <Button variant="tonal" label="Done" onPress={() => navigation.goBack()} />
+      <Button
+        variant="onGradient"
+        icon="qr-code-outline"
+        label="Show a new code"
+        onPress={onShowNewCode}
+      />
+    </QrLayout>
   );
 }

@@ -15,13 +15,12 @@ export function createStyles({ colors, radius, spacing }) {
       backgroundColor: colors.primary,
     },
     emailButtonLabel: { color: colors.onPrimary },
-    qrContent: { flexGrow: 1, paddingVertical: spacing.md },
+    qrContent: { paddingVertical: spacing.md },
     qrPlaceholder: {
       alignItems: "center",
       justifyContent: "center",
       borderRadius: radius.sheet,
       backgroundColor: colors.surface,
     },
-    fullWidth: { alignSelf: "stretch" },
   };
 }

@@ -14,7 +14,7 @@ export function useTextingHoursConfirm() {
     return confirm({
       title: `Text at ${formatTime(now, timeZone)}?`,
       message:
-        "Texts are best sent between 8 AM and 9 PM, and some places limit business texts to those hours.",
+        "Texts are best sent between 8\u00A0AM and 9\u00A0PM, and some places limit business texts to those hours.",
       confirmLabel: "Text anyway",
       cancelLabel: "Not now",
     });

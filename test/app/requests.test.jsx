@@ -1,0 +1,134 @@
+import { screen, userEvent, waitFor } from "@testing-library/react-native";
+import { backend } from "../support/app/backend";
+import { renderApp } from "../support/app/renderApp";
+import { addFailedRequest, findTimeZoneAtHour } from "../support/requests";
+
+const press = async (role, name) => userEvent.press(await screen.findByRole(role, { name }));
+const createFixtureAtHour = (hour) =>
+  backend.createBusinessFixture({ timeZone: findTimeZoneAtHour(hour) });
+
+function renderAskPanel({ owner, customer }) {
+  return renderApp({ client: owner, route: "RequestReview", params: { customerId: customer.id } });
+}
+
+function renderPendingRequests({ owner }) {
+  return renderApp({ client: owner, route: "Reviews", params: { tab: "requests" } });
+}
+
+test("texts a recent customer in 3 taps from Home", async () => {
+  const { owner, listRecords } = await createFixtureAtHour(12);
+  await renderApp({ client: owner });
+
+  await press("button", "Request review");
+  await press("radio", /Alex Moreno/);
+  await press("button", "Text");
+
+  await screen.findByText("Text sent to Alex");
+  expect(await listRecords("reviewRequests")).toMatchObject([
+    { channel: "sms", status: "pending" },
+  ]);
+});
+
+test("shows a QR code in 1 tap from Home, which follows the scan and the review", async () => {
+  const { owner } = await backend.createEmptyBusinessFixture();
+  const app = await renderApp({ client: owner });
+
+  await press("button", "Show QR");
+
+  const code = await screen.findByRole("img", { name: "QR code for the review page" });
+  const url = code.find(({ props }) => typeof props.value === "string").props.value;
+  expect(app.services.keepAwake.isActive).toBe(true);
+  await backend.fetch(`${url}/opened`, { method: "POST" });
+  expect(await screen.findByText(/^Scanned/)).toBeOnTheScreen();
+  await backend.fetch(url, {
+    method: "POST",
+    headers: { "Content-Type": "application/x-www-form-urlencoded" },
+    body: "stars=5&customerName=Dana+Reyes",
+  });
+  expect(await screen.findByText("Thank you, Dana!")).toBeOnTheScreen();
+});
+
+test("sends no text at 11 PM unless the user confirms", async () => {
+  const fixture = await createFixtureAtHour(23);
+  await renderAskPanel(fixture);
+
+  await press("button", "Text");
+  await press("button", "Not now");
+
+  expect(await screen.findByRole("button", { name: "Text" })).toBeEnabled();
+  expect(await fixture.listRecords("reviewRequests")).toEqual([]);
+});
+
+test("explains the contacts permission, then starts a customer from the picked contact", async () => {
+  const { owner } = await backend.createEmptyBusinessFixture();
+  await renderApp({ client: owner, route: "RequestReview" });
+
+  await press("button", "From contacts");
+  await press("button", "Continue");
+
+  expect(await screen.findByLabelText("Name")).toHaveDisplayValue("Tessa Whitfield");
+  expect(screen.getByLabelText("Mobile number")).toHaveDisplayValue("(503) 555-0188");
+});
+
+test("offers manual entry when contacts access is denied", async () => {
+  const { owner } = await backend.createEmptyBusinessFixture();
+  const app = await renderApp({ client: owner, route: "RequestReview" });
+  app.services.contacts.setPermission("denied");
+
+  await press("button", "From contacts");
+  await screen.findByText("Contacts access is off");
+  await press("button", "Type it instead");
+
+  await waitFor(() => expect(app.getRouteName()).toBe("CustomerForm"));
+});
+
+test("retries a failed request", async () => {
+  const fixture = await backend.createBusinessFixture();
+  await addFailedRequest(backend, fixture);
+  await renderPendingRequests(fixture);
+  const retryButton = await screen.findByRole("button", { name: /^Retry/, disabled: false });
+
+  await userEvent.press(retryButton);
+
+  expect(await screen.findByRole("button", { name: /Alex Moreno.*Sent$/ })).toBeOnTheScreen();
+  expect(await backend.listInboxMessages(fixture.customer.email)).toHaveLength(1);
+});
+
+test("cancels a pending request after a confirmation", async () => {
+  const fixture = await backend.createBusinessFixture();
+  await fixture.owner.sendReviewRequest({ customerId: fixture.customer.id, channel: "sms" });
+  await renderPendingRequests(fixture);
+
+  await press("button", "Cancel request to Alex Moreno");
+  await press("button", "Cancel request");
+
+  expect(await screen.findByText("No requests pending")).toBeOnTheScreen();
+});
+
+test("lists each outcome of a bulk text, which needs a confirmation at 6 AM", async () => {
+  const { owner, addCustomer } = await createFixtureAtHour(6);
+  await addCustomer({ name: "Omar Haddad", email: backend.createUniqueEmail() });
+  await renderApp({ client: owner, route: "BulkRequest" });
+  await press("checkbox", /Alex Moreno/);
+  await press("checkbox", /Omar Haddad/);
+
+  await press("button", "Text them");
+  await press("button", "Text anyway");
+
+  expect(await screen.findByText("1 of 2 sent")).toBeOnTheScreen();
+  expect(screen.getByText("No mobile number on file")).toBeOnTheScreen();
+  expect(screen.getByRole("button", { name: "Email Omar Haddad instead" })).toBeEnabled();
+});
+
+test("previews the request message while it is edited, and saves it", async () => {
+  const { owner, getBusiness } = await backend.createEmptyBusinessFixture();
+  await renderApp({ client: owner, route: "RequestMessage" });
+
+  await userEvent.paste(await screen.findByLabelText("Message"), "Thanks,");
+  await press("button", "Insert first name");
+
+  expect(await screen.findByText("Thanks, Alex Your review link")).toBeOnTheScreen();
+  await press("button", "Save message");
+  await screen.findByText("Message saved");
+  expect((await getBusiness()).requestMessage).toBe("Thanks, {first name}");
+});
