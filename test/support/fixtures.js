@@ -1,6 +1,7 @@
 import { randomUUID } from "node:crypto";
 import { createPermissions } from "sentby-functions/contracts/access.js";
 import { runBusinessTransaction } from "sentby-functions/core/businessScope.js";
+import { createGroup } from "sentby-functions/groups/groupAdministration.js";
 import { createReview } from "sentby-functions/reviews/createReview.js";
 import { buildActiveMembership } from "sentby-functions/team/membershipRecords.js";
 
@@ -85,5 +86,11 @@ export function createFixtures(backend) {
     return { ...fixture, customer };
   }
 
-  return { createUser, createEmptyBusinessFixture, createBusinessFixture };
+  /** Creates a group, in central Portland unless `fields` has an `area`, and returns its id. */
+  async function addGroup(fields) {
+    const input = { name: "Eastside Chamber", area: { lat: 45.52, lng: -122.68 }, ...fields };
+    return (await createGroup(backend.services, input)).groupId;
+  }
+
+  return { addGroup, createUser, createEmptyBusinessFixture, createBusinessFixture };
 }
