@@ -1,0 +1,133 @@
+import { randomInt } from "node:crypto";
+import { publishDueContent } from "sentby-functions/content/jobs.js";
+import { BUSINESS_INPUT } from "../../../test/support/fixtures.js";
+
+const PHONE_ONLY = ["phone-light"];
+
+const pressButton = (page, name) => page.getByRole("button", { name }).first().click();
+
+async function openEditor({ page, navigate }, tab, title) {
+  await navigate("Posts", { tab });
+  await pressButton(page, `More actions for ${title}`);
+  await page.getByRole("dialog").getByRole("button", { name: "Edit" }).click();
+  await page.getByLabel("Title").waitFor();
+}
+
+async function fillDeal({ page, navigate }) {
+  await navigate("Publish");
+  await page.getByLabel("Title").fill("15% off faucet installs");
+  await page.getByLabel("Details").fill("Bring your own faucet or choose one of ours.");
+  await page.getByLabel("Limit").fill("30");
+  await page.getByLabel("Terms").fill("Labor only. One per household.");
+}
+
+async function openHeldItem({ backend, signIn, openAccount, navigate }) {
+  const contact = `rosa.vidal${randomInt(100_000)}@example.com`;
+  const user = await backend.signIn({ contact, displayName: "Rosa Vidal" });
+  const { businessId } = await user.createBusiness({ ...BUSINESS_INPUT, name: "Vidal Roofing" });
+  await backend.setSubscriptionStatus(businessId, "active");
+  const publishAt = Date.now() + 1000;
+  await user.createContent({ businessId, type: "tip", title: "Clear your gutters", publishAt });
+  await backend.setSubscriptionStatus(businessId, "past_due");
+  backend.clock.setNow(publishAt);
+  await publishDueContent(backend.services).finally(backend.clock.reset);
+  await signIn(contact);
+  await openAccount("Vidal Roofing");
+  await navigate("Posts", { tab: "scheduled" });
+}
+
+function createPostsScene(name, tab, options) {
+  return { name, show: ({ navigate }) => navigate("Posts", { tab }), ...options };
+}
+
+export default [
+  createPostsScene("posts-scheduled", "scheduled", { isPublished: true }),
+  createPostsScene("posts-live", "live"),
+  createPostsScene("posts-ended", "ended", { variants: PHONE_ONLY }),
+  createPostsScene("posts-empty", "scheduled", { login: "newOwner", variants: PHONE_ONLY }),
+  { name: "posts-held", login: null, variants: PHONE_ONLY, show: openHeldItem },
+  {
+    name: "posts-offline",
+    variants: PHONE_ONLY,
+    async show({ navigate, waitForIdle, setOffline }) {
+      await navigate("Posts", { tab: "scheduled" });
+      await waitForIdle();
+      await setOffline(true);
+    },
+  },
+  { name: "posts-drafts", variants: PHONE_ONLY, show: ({ navigate }) => navigate("Drafts") },
+  {
+    name: "posts-detail",
+    variants: ["phone-light", "phone-dark"],
+    async show({ page, navigate }) {
+      await navigate("Posts", { tab: "live" });
+      await page.getByText("A second van is on the road").click();
+    },
+  },
+  {
+    name: "posts-delete",
+    variants: PHONE_ONLY,
+    async show({ page, navigate }) {
+      await navigate("Posts", { tab: "live" });
+      await pressButton(page, "More actions for $25 off drain cleaning");
+      await pressButton(page, "Delete");
+    },
+  },
+  { name: "publish-new", show: ({ navigate }) => navigate("Publish") },
+  {
+    name: "publish-preview",
+    isPublished: true,
+    async show(context) {
+      await fillDeal(context);
+      await pressButton(context.page, "Preview and publish");
+    },
+  },
+  {
+    name: "publish-dates",
+    async show(context) {
+      await openEditor(context, "scheduled", "Water heater clinic");
+      await context.page.getByRole("button", { name: /^Goes live,/ }).scrollIntoViewIfNeeded();
+    },
+  },
+  {
+    name: "publish-invalid",
+    variants: PHONE_ONLY,
+    async show(context) {
+      const { page } = context;
+      await fillDeal(context);
+      await page.getByRole("switch", { name: "Schedule for later" }).click();
+      await pressButton(page, "Preview and schedule");
+      await page.getByText("Choose when it goes live.").scrollIntoViewIfNeeded();
+    },
+  },
+  {
+    name: "publish-no-permission",
+    login: "fieldPro",
+    variants: PHONE_ONLY,
+    show: ({ navigate }) => navigate("Publish"),
+  },
+  { name: "personal-home", business: null, show() {} },
+  {
+    name: "notification-settings",
+    business: null,
+    show: ({ navigate }) => navigate("NotificationSettings"),
+  },
+  {
+    name: "notification-settings-offline",
+    variants: PHONE_ONLY,
+    async show({ navigate, waitForIdle, setOffline }) {
+      await navigate("NotificationSettings");
+      await waitForIdle();
+      await setOffline(true);
+    },
+  },
+  {
+    name: "public-page-posts",
+    isWebPage: true,
+    variants: ["phone-light", "phone-dark"],
+    async show({ page, pagesBaseUrl, businessId }) {
+      await page.goto(`${pagesBaseUrl}/b/${businessId}`);
+      await page.getByText("Find your main shutoff today").scrollIntoViewIfNeeded();
+    },
+  },
+];

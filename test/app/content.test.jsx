@@ -1,0 +1,159 @@
+import { fireEvent, screen, userEvent, waitFor } from "@testing-library/react-native";
+import { createFakeServices } from "../../dev/fakes/app/createFakeServices";
+import { backend } from "../support/app/backend";
+import { renderApp } from "../support/app/renderApp";
+
+const DEAL = { type: "deal", title: "$25 off", body: "Any drain." };
+
+async function press(name, role = "button") {
+  await userEvent.press(await screen.findByRole(role, { name }));
+}
+
+async function enterText(label, text) {
+  fireEvent.changeText(await screen.findByLabelText(label), text);
+}
+
+async function pickValue(mode, text) {
+  await enterText(`Picker ${mode}`, text);
+  await press(`Confirm ${mode}`);
+}
+
+async function createFollowerFixture() {
+  const fixture = await backend.createEmptyBusinessFixture();
+  const follower = await backend.createUser();
+  await follower.followBusiness({ businessId: fixture.businessId });
+  const getSettings = async () =>
+    (await backend.getDocument(`users/${follower.userId}`)).notificationSettings;
+  return { ...fixture, follower, getSettings };
+}
+
+test("publishes a deal with a photo after a preview, lasting through its end date", async () => {
+  const { owner, listRecords } = await backend.createEmptyBusinessFixture();
+  await renderApp({ client: owner, route: "Publish" });
+  await enterText("Title", DEAL.title);
+  await enterText(/^Limit/, "1,000");
+  await press("Add photo");
+  await press("End date");
+  await pickValue("date", "2040-01-31");
+  await press("Preview and publish");
+  await screen.findByText("Until Jan 31, 2040 · 1,000 left");
+
+  await press("Publish");
+
+  expect(await screen.findByRole("tab", { name: "Live, 1", selected: true })).toBeOnTheScreen();
+  const [deal] = await listRecords("content");
+  expect(deal).toMatchObject({ redemptionLimit: 1000, photoUrl: expect.any(String) });
+  expect(deal.endsAt.getTime()).toBe(Date.parse("2040-01-31T23:59:59.999-08:00"));
+});
+
+test("keeps 7:30 across a daylight-saving change on a phone in another zone", async () => {
+  const { owner, getRecord } = await backend.createEmptyBusinessFixture();
+  const publishAt = Date.parse("2040-03-09T07:30:00-08:00");
+  const { contentId } = await owner.createContent({ ...DEAL, publishAt });
+  const device = createFakeServices();
+  device.locale.setLocale({ countryCode: "AU", timeZone: "Australia/Sydney" });
+  await renderApp({ client: owner, device, route: "Publish", params: { contentId } });
+  await press("Goes live, Mar 9, 2040, 7:30 AM");
+  await pickValue("date", "2040-03-12");
+  await press("Confirm time");
+  await press("Preview and schedule");
+
+  await press("Schedule");
+
+  expect(await screen.findByText("Goes live Mar 12, 2040, 7:30 AM")).toBeOnTheScreen();
+  const content = await getRecord("content", contentId);
+  expect(content.publishAt.getTime()).toBe(Date.parse("2040-03-12T07:30:00-07:00"));
+});
+
+test("shifts no date in a title edit", async () => {
+  const { owner, getRecord } = await backend.createEmptyBusinessFixture();
+  const dates = { publishAt: 2214000012345, startsAt: 2215000012345, endsAt: 2225000012345 };
+  const { contentId } = await owner.createContent({ ...DEAL, ...dates });
+  await renderApp({ client: owner, route: "Posts" });
+  await press("Edit");
+  await enterText("Title", "$30 off");
+
+  await press("Save changes");
+
+  await screen.findByText("Changes saved");
+  const content = await getRecord("content", contentId);
+  expect(content.title).toBe("$30 off");
+  expect([content.publishAt, content.startsAt, content.endsAt].map(Number)).toEqual(
+    Object.values(dates),
+  );
+});
+
+test("locks publishing but saves a draft without a subscription", async () => {
+  const { owner } = await backend.createEmptyBusinessFixture({ subscriptionStatus: "past_due" });
+  await renderApp({ client: owner, route: "Posts" });
+  await press("New post");
+  await enterText("Title", DEAL.title);
+  expect(screen.getByRole("button", { name: "Preview and publish" })).toBeDisabled();
+
+  await press("Save draft");
+
+  await screen.findByText("Draft saved");
+  await press(/1 draft/);
+  expect(await screen.findByText(DEAL.title)).toBeOnTheScreen();
+});
+
+test("deletes a live deal after a confirmation that names it", async () => {
+  const { owner } = await backend.createEmptyBusinessFixture();
+  await owner.createContent(DEAL);
+  await renderApp({ client: owner, route: "Posts", params: { tab: "live" } });
+  await press(`More actions for ${DEAL.title}`);
+  await press("Delete");
+  await screen.findByText("Delete “$25 off”?");
+
+  await press("Delete");
+
+  expect(await screen.findByText("Nothing live yet")).toBeOnTheScreen();
+});
+
+test("opens a deal's page from its notification in the personal account", async () => {
+  const { owner, businessId, follower } = await createFollowerFixture();
+  const { contentId } = await owner.createContent(DEAL);
+  const { services } = await renderApp({ client: follower, isPersonal: true });
+
+  await press(/New deal from Cedar Plumbing/);
+
+  const url = `${services.config.pagesBaseUrl}/b/${businessId}/deals/${contentId}`;
+  expect(services.links.calls).toEqual([{ type: "page", url }]);
+});
+
+test("saves settings per type and per business to the user's document", async () => {
+  const { follower, businessId, getSettings } = await createFollowerFixture();
+  await renderApp({ client: follower, isPersonal: true });
+  await press("Notification settings");
+
+  await press("Tips", "switch");
+  await press("Cedar Plumbing", "switch");
+
+  await waitFor(async () =>
+    expect(await getSettings()).toMatchObject({
+      tip: false,
+      deal: true,
+      mutedBusinessIds: [businessId],
+    }),
+  );
+});
+
+test("unfollows a business", async () => {
+  const { follower, listRecords } = await createFollowerFixture();
+  await renderApp({ client: follower, isPersonal: true, route: "NotificationSettings" });
+  await press("Unfollow Cedar Plumbing");
+
+  await press("Unfollow");
+
+  expect(await screen.findByText("You don’t follow anyone yet")).toBeOnTheScreen();
+  expect(await listRecords("followers")).toHaveLength(0);
+});
+
+test("disables notification settings offline", async () => {
+  const { owner } = await backend.createEmptyBusinessFixture();
+  const app = await renderApp({ client: owner, route: "NotificationSettings" });
+
+  await app.setOnline(false);
+
+  expect(screen.getByRole("switch", { name: "Deals" })).toBeDisabled();
+});
