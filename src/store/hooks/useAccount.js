@@ -21,8 +21,8 @@ function selectMembership({ session, savedData }) {
   return savedData.documents[path] ?? null;
 }
 
-function getAccountName(account, business) {
-  if (!account) return "Choose an account";
+function getAccountName(account, user, business) {
+  if (!account) return user?.displayName ? "Choose an account" : "Signed in";
   return account.businessId ? (business?.name ?? "Switch account") : "Personal";
 }
 
@@ -34,7 +34,7 @@ export const selectCurrentAccount = createSelector(
     businessId: account?.businessId ?? null,
     business,
     membership,
-    accountName: getAccountName(account, business),
+    accountName: getAccountName(account, user, business),
     isSignedIn: userId !== null,
     isPersonal: account?.businessId === null,
     isOwner: isOwner(membership),

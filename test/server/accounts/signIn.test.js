@@ -1,5 +1,6 @@
 import { randomUUID } from "node:crypto";
-import { range } from "es-toolkit";
+import { jest } from "@jest/globals";
+import { logger } from "firebase-functions";
 import { CONTACT_FAILURE_LIMIT, CONTACT_SEND_LIMIT } from "sentby-functions/auth/oneTimeCodes.js";
 import { requestCode, verifyCode } from "sentby-functions/auth/signIn.js";
 import { getClientAddress } from "sentby-functions/core/rateLimits.js";
@@ -27,10 +28,15 @@ async function getVerifiedUserId(data) {
 }
 
 async function reachFailureLimit({ contact, code }) {
-  for (const _ of range(CONTACT_FAILURE_LIMIT.maxCount)) {
+  for (let count = 0; count < CONTACT_FAILURE_LIMIT.maxCount; count += 1) {
     const tokenPromise = getVerifiedUserId({ contact, code: createWrongCode(code) });
     await expect(tokenPromise).rejects.toMatchObject(INVALID_CODE);
   }
+}
+
+function simulateSmtpFailure() {
+  mailer.sendError = Object.assign(new Error("connect failed"), { code: "ESOCKET" });
+  jest.spyOn(logger, "error").mockImplementationOnce(() => {});
 }
 
 describe("requestCode", () => {
@@ -83,7 +89,8 @@ describe("requestCode", () => {
   test("limits sends per contact and gives the retry time", async () => {
     const contact = createUniqueEmail();
     clock.setNow("2027-01-01T10:00Z");
-    for (const _ of range(CONTACT_SEND_LIMIT.maxCount)) await sendCode({ contact });
+    for (let count = 0; count < CONTACT_SEND_LIMIT.maxCount; count += 1)
+      await sendCode({ contact });
 
     const sendPromise = sendCode({ contact: contact.toUpperCase() });
 
@@ -109,7 +116,7 @@ describe("requestCode", () => {
   });
 
   test("reports an unsent code when SMTP is down", async () => {
-    mailer.sendError = Object.assign(new Error("connect failed"), { code: "ESOCKET" });
+    simulateSmtpFailure();
 
     const sendPromise = sendCode({ contact: createUniqueEmail() });
 
@@ -118,7 +125,7 @@ describe("requestCode", () => {
 
   test("sends a working code once SMTP has recovered", async () => {
     const { contact, userId } = await createUser();
-    mailer.sendError = Object.assign(new Error("connect failed"), { code: "ESOCKET" });
+    simulateSmtpFailure();
     await Promise.allSettled([sendCode({ contact })]);
     mailer.reset();
 

@@ -26,8 +26,10 @@ export default function AccountList() {
   const navigation = useNavigation();
   const dispatch = useDispatch();
   const confirmDiscard = useConfirmDiscard();
-  const { user, businessId: currentBusinessId, isPersonal } = useAccount();
+  const { user, businessId: currentBusinessId, membership, business, isPersonal } = useAccount();
   const query = useAccountList();
+  // Until the chosen business has loaded, no navigator is mounted.
+  const canNavigate = !currentBusinessId || Boolean(business && membership);
 
   const isCurrentAccount = (businessId) =>
     businessId ? businessId === currentBusinessId : isPersonal;
@@ -71,12 +73,14 @@ export default function AccountList() {
             onPress={() => switchAccount(businessId)}
           />
         ))}
-        <ListRow
-          leading={<IconTile icon="add" size={AVATAR_SIZE} />}
-          title="Create business"
-          titleTone="primary"
-          onPress={openCreateBusiness}
-        />
+        {canNavigate ? (
+          <ListRow
+            leading={<IconTile icon="add" size={AVATAR_SIZE} />}
+            title="Create business"
+            titleTone="primary"
+            onPress={openCreateBusiness}
+          />
+        ) : null}
       </ListCard>
     );
   }

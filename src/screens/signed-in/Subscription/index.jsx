@@ -26,7 +26,7 @@ export default function Subscription({ navigation }) {
   useEffect(() => {
     if (!isAwaitingPayment || !hasActiveSubscription) return;
     haptics.notifySuccess();
-    dispatch(showSnackbar("Your plan is on. Everything is unlocked."));
+    dispatch(showSnackbar("You’re all set. Everything is unlocked."));
     navigation.goBack();
   }, [isAwaitingPayment, hasActiveSubscription, haptics, dispatch, navigation]);
 

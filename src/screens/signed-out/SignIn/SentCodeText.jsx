@@ -9,7 +9,7 @@ export default function SentCodeText({ contact }) {
   return (
     <>
       We sent a six-digit code to <Strong>{formatContact(contact, countryCode)}</Strong>. It works
-      for {CODE_LIFETIME_MINUTES} minutes.
+      for {CODE_LIFETIME_MINUTES}&nbsp;minutes.
     </>
   );
 }

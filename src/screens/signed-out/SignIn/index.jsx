@@ -14,7 +14,7 @@ function Pitch() {
   return (
     <Stack gap="sm">
       <Text variant="display" tone="onGradient">
-        Know who sends you business.
+        Know who sends you&nbsp;business.
       </Text>
       <Text tone="onGradient">
         Reviews, referrals and deals for businesses that grow by word of mouth.
