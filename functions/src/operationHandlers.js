@@ -8,6 +8,9 @@ import { followerHandlers } from "./followers/operations.js";
 import { requestHandlers } from "./requests/operations.js";
 import { customerHandlers } from "./customers/operations.js";
 import { referralHandlers } from "./referrals/operations.js";
+import { consumerHandlers } from "./consumers/operations.js";
+import { leadHandlers } from "./leads/operations.js";
+import { redemptionHandlers } from "./redemptions/operations.js";
 import { reviewHandlers } from "./reviews/operations.js";
 import { teamHandlers } from "./team/operations.js";
 import { groupHandlers } from "./groups/operations.js";
@@ -25,6 +28,9 @@ export const operationHandlers = {
   ...requestHandlers,
   ...problemReportHandlers,
   ...followerHandlers,
+  ...consumerHandlers,
+  ...leadHandlers,
+  ...redemptionHandlers,
   ...reviewHandlers,
   ...teamHandlers,
   ...groupHandlers,

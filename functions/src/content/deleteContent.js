@@ -1,8 +1,9 @@
 import { runBusinessTransaction } from "../core/businessScope.js";
 import { queryDocuments } from "../core/documents.js";
-import { deleteRecord, findRecord, getCollection, updateRecord } from "../core/records.js";
+import { deleteRecord, findRecord, getCollection } from "../core/records.js";
 import { deleteFanOutJob } from "../followers/fanOutJobs.js";
 import { deleteImage } from "../images/images.js";
+import { markRedemptionDeclined } from "../redemptions/decisions.js";
 
 const CHUNK_SIZE = 100;
 
@@ -14,7 +15,7 @@ async function declinePendingRedemptions(scope, contentId) {
     .limit(CHUNK_SIZE);
   const redemptions = await queryDocuments(scope, query);
   for (const redemption of redemptions) {
-    updateRecord(scope, "redemptions", redemption, { status: "declined" });
+    markRedemptionDeclined(scope, redemption, "deal_deleted");
   }
   return redemptions.length < CHUNK_SIZE;
 }

@@ -8,6 +8,9 @@ import { followerContracts } from "./operations/followers.js";
 import { requestContracts } from "./operations/requests.js";
 import { customerContracts } from "./operations/customers.js";
 import { referralContracts } from "./operations/referrals.js";
+import { consumerContracts } from "./operations/consumers.js";
+import { leadContracts } from "./operations/leads.js";
+import { redemptionContracts } from "./operations/redemptions.js";
 import { reviewContracts } from "./operations/reviews.js";
 import { teamContracts } from "./operations/team.js";
 import { groupContracts } from "./operations/groups.js";
@@ -33,6 +36,9 @@ export const operationContracts = {
   ...requestContracts,
   ...problemReportContracts,
   ...followerContracts,
+  ...consumerContracts,
+  ...leadContracts,
+  ...redemptionContracts,
   ...reviewContracts,
   ...teamContracts,
   ...groupContracts,

@@ -1,8 +1,9 @@
 import { createKeyedHash } from "../core/crypto.js";
 import { getCollection } from "../core/records.js";
 
-// A contact state, `{ optedOut?, cooldownEndsAt? }`, follows a phone number or email across
-// duplicate, merged and erased customers. Its id is a keyed hash, so it holds no personal data.
+// A contact state, `{ optedOut?, cooldownEndsAt?, hasUnrequestedReview? }`, follows a phone number
+// or email across duplicate, merged and erased customers. Its id is a keyed hash, so it holds no
+// personal data.
 
 export function getContactStateReference(scope, contact) {
   const id = createKeyedHash(scope.services, "contactState", scope.business.id, contact);

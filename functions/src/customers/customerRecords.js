@@ -38,3 +38,9 @@ export async function requireCustomer(scope, customerId) {
   if (customer.erased) throw createNotFoundRefusal("This customer’s details were erased.");
   return customer;
 }
+
+/** Returns the record that `customerId` stands for after any number of merges. */
+export async function resolveCustomer(scope, customerId) {
+  const customer = await requireRecord(scope, "customers", customerId);
+  return customer.mergedIntoId ? resolveCustomer(scope, customer.mergedIntoId) : customer;
+}

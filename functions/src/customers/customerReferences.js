@@ -1,5 +1,6 @@
 import { OPEN_REQUEST_STATUSES } from "../contracts/reviewRequests.js";
 import { deleteRecord, getCollection, updateRecord } from "../core/records.js";
+import { hasSavedDeal } from "../redemptions/dealSaves.js";
 import { creditAnswers } from "../referrals/replaceAnswers.js";
 import { setRequestStatus } from "../requests/requestRecords.js";
 
@@ -28,6 +29,16 @@ function updateCopy(scope, { collectionName, record, customer }, otherChanges) {
 function deleteErasedCopy(scope, copy) {
   if (copy.customer.erased) deleteRecord(scope, copy.collectionName, copy.record);
   else updateCopy(scope, copy);
+}
+
+/** A merge keeps one save of a deal that both records had saved. */
+async function rewriteDealSave(scope, copy) {
+  const { record: dealSave, customer } = copy;
+  const isDuplicate =
+    dealSave.customerId !== customer.id &&
+    (await hasSavedDeal(scope, { contentId: dealSave.contentId, customerId: customer.id }));
+  if (isDuplicate) deleteRecord(scope, "dealSaves", dealSave);
+  else deleteErasedCopy(scope, copy);
 }
 
 function rewriteReview(scope, copy) {
@@ -82,7 +93,7 @@ function createTopLevelLinkReference(collectionName) {
  */
 export const CUSTOMER_REFERENCES = [
   createRecordReference("activity", updateCopy),
-  createRecordReference("dealSaves", deleteErasedCopy),
+  createRecordReference("dealSaves", rewriteDealSave),
   createRecordReference("leads", deleteErasedCopy),
   createRecordReference("leads", rewriteLeadReferrer, "referrerCustomerId"),
   createRecordReference("redemptions", updateCopy),

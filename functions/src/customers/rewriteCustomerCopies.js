@@ -4,17 +4,12 @@ import { requireRecord, updateRecord } from "../core/records.js";
 import { addDuration } from "../core/time.js";
 import { runTransaction } from "../core/transactions.js";
 import { updateTallyIdentity } from "../referrals/referrerTallies.js";
+import { resolveCustomer } from "./customerRecords.js";
 import { CUSTOMER_REFERENCES } from "./customerReferences.js";
 
 const PAGE_SIZE = 40;
 // Longer than a function can run.
 const REWRITE_TIMEOUT_MINUTES = 10;
-
-/** Returns the record that `customerId` stands for after any number of merges. */
-async function resolveCustomer(scope, customerId) {
-  const customer = await requireRecord(scope, "customers", customerId);
-  return customer.mergedIntoId ? resolveCustomer(scope, customer.mergedIntoId) : customer;
-}
 
 /** Rewrites one page of a reference, and returns the cursor of the next page or null. */
 async function rewritePage(scope, { reference, lastId }, { customerId, customer }) {

@@ -2,6 +2,9 @@ import compression from "compression";
 import express from "express";
 import { createBillingRouter } from "../billing/router.js";
 import { createImageRouter } from "../images/router.js";
+import { createReferralLinkRouter } from "../leads/router.js";
+import { createDealLinkRouter } from "../redemptions/dealLinkRouter.js";
+import { createDealRouter } from "../redemptions/dealRouter.js";
 import { createReviewLinkRouter } from "../reviews/reviewLinkRouter.js";
 import { createOptOutRouter } from "../requests/optOutRouter.js";
 import { handleError, handleNotFound } from "./errorPages.js";
@@ -15,6 +18,9 @@ const routerFactories = [
   createOptOutRouter,
   createBillingRouter,
   createReviewLinkRouter,
+  createReferralLinkRouter,
+  createDealRouter,
+  createDealLinkRouter,
   createPublicPageRouter,
   createGroupRouter,
 ];
