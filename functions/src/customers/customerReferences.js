@@ -51,6 +51,12 @@ function rewriteRequest(scope, { record: request, customer }) {
   else updateRecord(scope, "reviewRequests", request, getCopiedFields(customer));
 }
 
+function rewriteRedemption(scope, copy) {
+  const isRevoked = copy.customer.erased && copy.record.status === "pending";
+  const decline = { status: "declined", declineReason: "member", decidedAt: scope.now };
+  updateCopy(scope, copy, isRevoked && decline);
+}
+
 function rewriteLeadReferrer(scope, { record: lead, customer }) {
   const changes = { referrerCustomerId: customer.id, referrerName: customer.name };
   updateRecord(scope, "leads", lead, changes);
@@ -96,7 +102,7 @@ export const CUSTOMER_REFERENCES = [
   createRecordReference("dealSaves", rewriteDealSave),
   createRecordReference("leads", deleteErasedCopy),
   createRecordReference("leads", rewriteLeadReferrer, "referrerCustomerId"),
-  createRecordReference("redemptions", updateCopy),
+  createRecordReference("redemptions", rewriteRedemption),
   createRecordReference("referralAnswers", updateCopy),
   createRecordReference("reviewRequests", rewriteRequest),
   createRecordReference("reviews", rewriteReview),

@@ -1,5 +1,6 @@
-import { getContacts } from "../contracts/contacts.js";
-import { findRecord, requireRecord } from "../core/records.js";
+import { getContacts, getContactType } from "../contracts/contacts.js";
+import { queryDocuments } from "../core/documents.js";
+import { deleteRecord, findRecord, getCollection, requireRecord } from "../core/records.js";
 import { createNotFoundRefusal } from "../core/refusals.js";
 import { runTransaction } from "../core/transactions.js";
 import { matchAnswers } from "../referrals/matchReferralAnswer.js";
@@ -27,6 +28,16 @@ async function dropSelfNamingAnswer(scope, customer) {
   }
 }
 
+/** A lead that arrived before its sender was on file has their contact but no `customerId`. */
+async function deleteUnlinkedLeads(scope, customer) {
+  for (const contact of getContacts(customer)) {
+    const query = getCollection(scope, "leads")
+      .where(getContactType(contact), "==", contact)
+      .where("customerId", "==", null);
+    for (const lead of await queryDocuments(scope, query)) deleteRecord(scope, "leads", lead);
+  }
+}
+
 /** Reporting success for a merged record would leave the person's data under the other id. */
 async function requireUnmergedCustomer(scope) {
   const customer = await requireRecord(scope, "customers", scope.input.customerId);
@@ -42,6 +53,7 @@ export async function eraseCustomer(scope) {
     const customer = await requireUnmergedCustomer(transactionScope);
     if (customer.erased) return;
     await dropSelfNamingAnswer(transactionScope, customer);
+    await deleteUnlinkedLeads(transactionScope, customer);
     erasePersonalFields(transactionScope, customer);
   });
   await rewriteCustomerCopies(scope, scope.input.customerId);
