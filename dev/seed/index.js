@@ -3,11 +3,13 @@ import { seedBusinesses } from "./businesses.js";
 import { seedCustomers } from "./customers.js";
 import { createDemoContext } from "./demoContext.js";
 import { seedContent } from "./content.js";
+import { seedRedemptions } from "./redemptions.js";
 import { seedReferrals } from "./referrals.js";
 import { seedRequests } from "./requests.js";
 import { seedReviews } from "./reviews.js";
 import { seedTeam } from "./team.js";
 import { seedGroups } from "./groups.js";
+import { seedProfile } from "./profile.js";
 
 // Steps run in order and write through the real operations, so every total is consistent.
 const steps = [
@@ -18,7 +20,9 @@ const steps = [
   seedReferrals,
   seedRequests,
   seedContent,
+  seedRedemptions,
   seedGroups,
+  seedProfile,
 ];
 
 // `node dev/seed/index.js seedContent` runs only the named steps on a running backend.

@@ -1,6 +1,7 @@
 import { createDevBackend } from "../../../dev/backend/createDevBackend.js";
 import { BUSINESS_INPUT, createFixtures, createUniqueEmail } from "../fixtures.js";
 import { listInboxMessages } from "../inbox.js";
+import { createReferralFixture } from "../leads.js";
 
 /** The dev backend and the fixtures, on the project that the emulated functions serve. */
 export function createAppTestBackend() {
@@ -9,6 +10,7 @@ export function createAppTestBackend() {
     ...backend,
     ...createFixtures(backend),
     BUSINESS_INPUT,
+    createReferralFixture: () => createReferralFixture(backend),
     createUniqueEmail,
     listInboxMessages,
     fetch,

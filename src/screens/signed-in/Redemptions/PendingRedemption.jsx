@@ -1,0 +1,34 @@
+import Badge from "../../../components/primitives/Badge";
+import Notice from "../../../components/primitives/Notice";
+import Stack from "../../../components/primitives/Stack";
+import { useAccount } from "../../../store/hooks/useAccount";
+import { useDocument } from "../../../store/hooks/useDocument";
+import { getRecordPath } from "../../../store/queries";
+import { useLayout } from "../../../utils/useLayout";
+import RedemptionActions from "./RedemptionActions";
+import { describeDealUsage } from "./redemptionLabels";
+import RedemptionSummary from "./RedemptionSummary";
+
+export default function PendingRedemption({ redemption, showsTerms = false, onDecided }) {
+  const { businessId, timeZone } = useAccount();
+  const { isLargeText } = useLayout();
+  const { data: deal } = useDocument(getRecordPath(businessId, "content", redemption.contentId));
+  const codeBadge = <Badge label={redemption.code} />;
+
+  return (
+    <Stack>
+      <RedemptionSummary
+        padded={false}
+        customerName={redemption.customerName}
+        contentTitle={deal?.title ?? redemption.contentTitle}
+        detail={deal && describeDealUsage(deal, timeZone)}
+        action={isLargeText ? null : codeBadge}
+      />
+      {isLargeText ? codeBadge : null}
+      {showsTerms && deal?.dealTerms ? (
+        <Notice tone="neutral" title="Terms" message={deal.dealTerms} />
+      ) : null}
+      <RedemptionActions redemption={redemption} onDecided={onDecided} />
+    </Stack>
+  );
+}

@@ -1,0 +1,23 @@
+import { hasEnded } from "sentby-functions/contracts/content.js";
+import { formatDay } from "sentby-functions/contracts/formatting.js";
+import { getFirstName } from "sentby-functions/contracts/names.js";
+
+function describeDates(deal, timeZone, now) {
+  if (hasEnded(deal, now)) return "ended";
+  return deal.startsAt > now ? `starts ${formatDay(deal.startsAt, timeZone, now)}` : null;
+}
+
+/** "12 of 20 used", "3 used · ended" or "0 of 5 used · starts tomorrow" */
+export function describeDealUsage(deal, timeZone, now = Date.now()) {
+  const counts = [deal.redeemedCount, deal.redemptionLimit]
+    .filter((count) => count !== null)
+    .map((count) => count.toLocaleString("en-US"));
+  return [`${counts.join(" of ")} used`, describeDates(deal, timeZone, now)]
+    .filter(Boolean)
+    .join(" · ");
+}
+
+export function describeDecision({ status, confirmedByName, declineReason }) {
+  if (status === "declined") return declineReason === "deal_deleted" ? "Deal deleted" : "Declined";
+  return confirmedByName ? `Confirmed by ${getFirstName(confirmedByName)}` : "Confirmed";
+}
