@@ -1,7 +1,8 @@
-import { formatCount } from "sentby-functions/contracts/formatting.js";
+import { formatCount, formatDay } from "sentby-functions/contracts/formatting.js";
 import { getPublicName } from "sentby-functions/contracts/names.js";
 import { useAccount } from "../../../store/hooks/useAccount";
 import { useList } from "../../../store/hooks/useList";
+import { getPendingInvitationsQuery } from "../Team/queries";
 import { getNewestRecordQuery } from "./queries";
 
 const SUBSCRIPTION_TASK_TEXTS = {
@@ -18,6 +19,24 @@ function usePendingRecords({ permissionName, count = 0, collectionName, conditio
     actionableCount > 0 ? getNewestRecordQuery(businessId, collectionName, condition) : null,
   );
   return { count: actionableCount, newest: rows[0] };
+}
+
+function useInvitationTask() {
+  const { businessId, hasPermission, timeZone } = useAccount();
+  const { rows, hasMore } = useList(
+    hasPermission("manageTeam") ? getPendingInvitationsQuery(businessId) : null,
+  );
+  if (rows.length === 0) return null;
+  const countText = hasMore
+    ? `${rows.length}+ invitations`
+    : formatCount(rows.length, "invitation");
+  return {
+    title: `${countText} pending`,
+    subtitle: `Expires ${formatDay(rows[rows.length - 1].expiresAt, timeZone)}`,
+    icon: "person-add-outline",
+    tone: "primary",
+    routeName: "Team",
+  };
 }
 
 /** Returns the Needs you rows that the member can act on, most urgent first. */
@@ -41,6 +60,7 @@ export function useTasks(summary) {
     collectionName: "leads",
     condition: ["status", "==", "pending"],
   });
+  const invitationTask = useInvitationTask();
   const heldContentCount = hasPermission("publish") ? summary.heldContentCount : 0;
   const subscriptionTexts = isOwner && SUBSCRIPTION_TASK_TEXTS[business.subscriptionStatus];
 
@@ -81,6 +101,7 @@ export function useTasks(summary) {
       routeName: "Posts",
       params: { tab: "scheduled" },
     },
+    invitationTask,
   ];
   return tasks.filter(Boolean);
 }

@@ -1,0 +1,4 @@
+import { exportRecords } from "./exportRecords.js";
+import { importCustomers } from "./importCustomers.js";
+
+export const customerFileHandlers = { importCustomers, exportRecords };

@@ -1,0 +1,69 @@
+import chardet from "chardet";
+import { orderBy } from "es-toolkit";
+import iconv from "iconv-lite";
+import Papa from "papaparse";
+import { readSheet } from "read-excel-file/node";
+import { MAX_IMPORT_COLUMN_COUNT } from "../contracts/operations/customerFiles.js";
+import { createFieldRefusal } from "../core/refusals.js";
+import { countKnownHeaders, HEADER_SEARCH_ROW_COUNT } from "./columns.js";
+
+const DELIMITERS = [",", ";", "\t", "|"];
+const XLSX_SIGNATURE = "504b0304";
+const XLS_SIGNATURE = "d0cf11e0";
+
+export function createFileRefusal(reason, message) {
+  return createFieldRefusal("fileBase64", message, reason);
+}
+
+function createUnreadableFileRefusal() {
+  const message = "We couldn’t read that file. Save it as CSV or Excel (.xlsx) and try again.";
+  return createFileRefusal("file_unreadable", message);
+}
+
+async function readWorkbookRows(bytes) {
+  const rows = await readSheet(bytes, { parseNumber: (text) => text }).catch(() =>
+    Promise.reject(createUnreadableFileRefusal()),
+  );
+  return rows.map((cells) => cells.map((cell) => String(cell ?? "")));
+}
+
+/** Returns the delimiter that reveals the header. Title rows mislead papaparse's own guess. */
+function chooseDelimiter(text) {
+  const candidates = DELIMITERS.map((delimiter) => {
+    const rows = Papa.parse(text, { delimiter, preview: HEADER_SEARCH_ROW_COUNT }).data.map(
+      (cells) => cells.slice(0, MAX_IMPORT_COLUMN_COUNT),
+    );
+    const headerCount = Math.max(0, ...rows.map(countKnownHeaders));
+    return { delimiter, headerCount, cellCount: rows.flat().length };
+  });
+  return orderBy(candidates, ["headerCount", "cellCount"], ["desc", "desc"])[0].delimiter;
+}
+
+function readCsvRows(bytes) {
+  const encoding = chardet.detect(bytes);
+  if (!iconv.encodingExists(encoding)) throw createUnreadableFileRefusal();
+  const text = iconv.decode(bytes, encoding).replace(/\r\n?/g, "\n");
+  if (text.includes("\0")) throw createUnreadableFileRefusal();
+
+  const { data: rows, errors } = Papa.parse(text, { delimiter: chooseDelimiter(text) });
+  // A stray quotation mark joins the rows after it into one cell, which would lose them silently.
+  const quoteError = errors.find(({ type }) => type === "Quotes");
+  if (quoteError) {
+    const message = `Row ${quoteError.row + 1} has a quotation mark that isn’t closed. Fix it and try again.`;
+    throw createFileRefusal("unclosed_quote", message);
+  }
+  return rows;
+}
+
+/** Returns the non-empty rows of a CSV file or of a workbook's first sheet as `{ rowNumber, cells }`. */
+export async function readRows(bytes) {
+  const signature = bytes.toString("hex", 0, 4);
+  if (signature === XLS_SIGNATURE) throw createUnreadableFileRefusal();
+  const rows = signature === XLSX_SIGNATURE ? await readWorkbookRows(bytes) : readCsvRows(bytes);
+  return rows
+    .map((cells, index) => ({
+      rowNumber: index + 1,
+      cells: cells.slice(0, MAX_IMPORT_COLUMN_COUNT).map((cell) => cell.trim()),
+    }))
+    .filter(({ cells }) => cells.some(Boolean));
+}
