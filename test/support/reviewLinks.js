@@ -1,9 +1,7 @@
-import { getLinkToken } from "./requests.js";
-
 /** Sends a review request as `client` and returns `{ requestId, url, token }`. */
 export async function createReviewLink(client, { customer, channel = "qr" } = {}) {
   const { requestId, url } = await client.sendReviewRequest({ customerId: customer?.id, channel });
-  return { requestId, url, token: getLinkToken(url) };
+  return { requestId, url, token: url.split("/").pop() };
 }
 
 /** Posts `fields` as a browser submits a form, and returns `{ status, html }`. */
