@@ -83,6 +83,19 @@ test("shifts no date in a title edit", async () => {
   );
 });
 
+test("clears a schedule error when scheduling is turned off", async () => {
+  const { owner } = await backend.createEmptyBusinessFixture();
+  await renderApp({ client: owner, route: "Publish" });
+  await enterText("Title", DEAL.title);
+  await press("Schedule for later", "switch");
+  await press("Preview and schedule");
+  await screen.findByText("Choose when it goes live.");
+
+  await press("Schedule for later", "switch");
+
+  expect(screen.queryByText("Check the dates above.")).toBeNull();
+});
+
 test("locks publishing but saves a draft without a subscription", async () => {
   const { owner } = await backend.createEmptyBusinessFixture({ subscriptionStatus: "past_due" });
   await renderApp({ client: owner, route: "Posts" });
@@ -115,7 +128,7 @@ test("opens a deal's page from its notification in the personal account", async 
   const { contentId } = await owner.createContent(DEAL);
   const { services } = await renderApp({ client: follower, isPersonal: true });
 
-  await press(/New deal from Cedar Plumbing/);
+  await press(/Cedar Plumbing.*\$25 off/);
 
   const url = `${services.config.pagesBaseUrl}/b/${businessId}/deals/${contentId}`;
   expect(services.links.calls).toEqual([{ type: "page", url }]);

@@ -21,9 +21,32 @@ async function fillDeal({ page, navigate }) {
   await page.getByLabel("Terms").fill("Labor only. One per household.");
 }
 
-async function openHeldItem({ backend, signIn, openAccount, navigate }) {
+function createUser(backend) {
   const contact = `rosa.vidal${randomInt(100_000)}@example.com`;
-  const user = await backend.signIn({ contact, displayName: "Rosa Vidal" });
+  return backend.signIn({ contact, displayName: "Rosa Vidal" });
+}
+
+async function openPersonalAccount({ backend, signIn, openAccount }) {
+  const user = await createUser(backend);
+  await signIn(user.contact);
+  await openAccount(null);
+  return user;
+}
+
+async function refuseSettingChange(context) {
+  const { page, backend, navigate } = context;
+  const { userId } = await openPersonalAccount(context);
+  // The rules refuse every write to settings that hold an unknown key.
+  await backend.services.firestore
+    .doc(`users/${userId}`)
+    .update({ "notificationSettings.unknownKey": true });
+  await navigate("NotificationSettings");
+  await page.getByRole("switch", { name: "Tips" }).click();
+  await page.getByRole("button", { name: "Retry" }).waitFor();
+}
+
+async function openHeldItem({ backend, signIn, openAccount, navigate }) {
+  const user = await createUser(backend);
   const { businessId } = await user.createBusiness({ ...BUSINESS_INPUT, name: "Vidal Roofing" });
   await backend.setSubscriptionStatus(businessId, "active");
   const publishAt = Date.now() + 1000;
@@ -31,7 +54,7 @@ async function openHeldItem({ backend, signIn, openAccount, navigate }) {
   await backend.setSubscriptionStatus(businessId, "past_due");
   backend.clock.setNow(publishAt);
   await publishDueContent(backend.services).finally(backend.clock.reset);
-  await signIn(contact);
+  await signIn(user.contact);
   await openAccount("Vidal Roofing");
   await navigate("Posts", { tab: "scheduled" });
 }
@@ -111,6 +134,13 @@ export default [
     name: "notification-settings",
     business: null,
     show: ({ navigate }) => navigate("NotificationSettings"),
+  },
+  { name: "personal-home-empty", login: null, variants: PHONE_ONLY, show: openPersonalAccount },
+  {
+    name: "notification-settings-failed",
+    login: null,
+    variants: PHONE_ONLY,
+    show: refuseSettingChange,
   },
   {
     name: "notification-settings-offline",

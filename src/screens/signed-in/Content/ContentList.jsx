@@ -45,6 +45,8 @@ export default function ContentList({ status, header }) {
   const { businessId } = useAccount();
   const list = useList(getContentQuery(businessId, status));
   const publishOperation = useOperation("publishContent");
+  // The offline banner already says why actions are disabled offline.
+  const isLocked = publishOperation.blocker && publishOperation.blocker.reason !== "offline";
   const { selectedId, select, isSplit } = useListSelection("ContentDetail", "contentId");
   const shownContent = isSplit
     ? (list.rows.find(({ id }) => id === selectedId) ?? list.rows[0])
@@ -62,10 +64,12 @@ export default function ContentList({ status, header }) {
         rowProps={{ onSelect: select }}
         selectedId={shownContent?.id}
         header={
-          <>
-            {header}
-            <OperationNotice hideOffline operation={publishOperation} />
-          </>
+          header || isLocked ? (
+            <>
+              {header}
+              {isLocked ? <OperationNotice operation={publishOperation} /> : null}
+            </>
+          ) : null
         }
         empty={{
           ...EMPTY_STATES[status],

@@ -4,6 +4,7 @@ import {
   formatContentCaption,
   getDealActionLabel,
 } from "sentby-functions/contracts/contentLabels.js";
+import Strong from "../../../components/primitives/Strong";
 import ListRow from "../../../components/composites/ListRow";
 import Card from "../../../components/primitives/Card";
 import IconTile from "../../../components/primitives/IconTile";
@@ -33,7 +34,7 @@ export default function ContentPreview({ content }) {
       {body ? <Text>{body}</Text> : null}
       {dealTerms ? (
         <Text variant="caption" tone="secondary">
-          {dealTerms}
+          <Strong tone="secondary">Terms:</Strong> {dealTerms}
         </Text>
       ) : null}
     </>

@@ -12,9 +12,7 @@ import Stack from "../../../components/primitives/Stack";
 import { useDisclosure } from "../../../utils/useDisclosure";
 import ContentFields from "./ContentFields";
 import PreviewSheet from "./PreviewSheet";
-import { usePublishForm } from "./usePublishForm";
-
-const DATE_FIELD_NAMES = ["startsAt", "endsAt", "publishAt"];
+import { DATE_FIELD_NAMES, usePublishForm } from "./usePublishForm";
 
 export default function PublishForm({ content }) {
   const { form, action, validate, draftOperation, saveDraft } = usePublishForm(content);

@@ -1,4 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
+import { useEffect } from "react";
 import { useWatch } from "react-hook-form";
 import { findDateOrderError, findScheduleError } from "sentby-functions/contracts/content.js";
 import { operationContracts } from "sentby-functions/contracts/operationContracts.js";
@@ -7,6 +8,8 @@ import { useOperation } from "../../../store/hooks/useOperation";
 import { navigateToTab } from "../../../utils/navigateToTab";
 import { useOperationForm } from "../../../utils/useOperationForm";
 import { buildFields, buildFormValues, buildInput, getPublishAt } from "./formValues";
+
+export const DATE_FIELD_NAMES = ["startsAt", "endsAt", "publishAt"];
 
 const ACTIONS = {
   publish: { label: "Publish", successMessage: "Published", tab: "live" },
@@ -50,11 +53,17 @@ export function usePublishForm(content) {
     defaultValues: buildFormValues(content),
     toInput: toEditInput,
   });
-  const [isScheduled, publishAt] = useWatch({
+  const [type, isScheduled, startsAt, endsAt, publishAt] = useWatch({
     control: form.control,
-    name: ["isScheduled", "publishAt"],
+    name: ["type", "isScheduled", ...DATE_FIELD_NAMES],
   });
   const action = getAction(content, { isScheduled, publishAt });
+
+  // The date rules span several fields, so a change in any of them outdates every date error.
+  const { clearErrors } = form;
+  useEffect(() => {
+    clearErrors(DATE_FIELD_NAMES);
+  }, [clearErrors, type, isScheduled, startsAt, endsAt, publishAt]);
 
   function submit() {
     return form.submitTo({

@@ -1,5 +1,5 @@
 import { useDispatch } from "react-redux";
-import { getContentPagePath } from "sentby-functions/contracts/content.js";
+import { CONTENT_TYPE_LABELS, getContentPagePath } from "sentby-functions/contracts/content.js";
 import { CONTENT_TYPE_TILES } from "sentby-functions/contracts/contentLabels.js";
 import { formatAge } from "sentby-functions/contracts/formatting.js";
 import ListRow from "../../../components/composites/ListRow";
@@ -14,7 +14,7 @@ const TILES_BY_KIND = {
 
 /** A publication opens its public page. A notice about the user's own business switches to it. */
 export default function NotificationRow({ row }) {
-  const { kind, contentType, title, body, businessId, refId, createdAt } = row;
+  const { kind, contentType, title, body, businessId, businessName, refId, createdAt } = row;
   const { config, links } = useServices();
   const dispatch = useDispatch();
   const isPublication = kind === "content";
@@ -33,9 +33,9 @@ export default function NotificationRow({ row }) {
       leading={
         <IconTile {...(isPublication ? CONTENT_TYPE_TILES[contentType] : TILES_BY_KIND[kind])} />
       }
+      overline={`${businessName} · ${formatAge(createdAt)}`}
       title={title}
-      subtitle={body}
-      trailing={formatAge(createdAt)}
+      subtitle={isPublication ? `New ${CONTENT_TYPE_LABELS[contentType].toLowerCase()}` : body}
       onPress={openNotification}
     />
   );
