@@ -38,8 +38,8 @@ export async function seedRedemptions({ backend, getClient, setDaysAgo }) {
   const deals = await backend.listDocuments(`businesses/${businessId}/content`);
   const findCustomer = (name) => customers.find((customer) => customer.name === name);
   const otherNames = customers
-    .toSorted((first, second) => first.createdAt - second.createdAt)
-    .slice(40)
+    .filter(({ phone }) => phone?.startsWith("+1971")) // No featured customer has this area code.
+    .sort((first, second) => first.createdAt - second.createdAt)
     .map(({ name }) => name);
 
   for (const [index, event] of listRedemptionEvents(otherNames).entries()) {
