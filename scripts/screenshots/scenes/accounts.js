@@ -119,10 +119,12 @@ export default [
   },
   {
     name: "account-switcher",
-    show: ({ page }) => pressButton(page, "Switch account, Harbor Plumbing"),
+    business: "Harbor Appliance Repair",
+    show: ({ page }) => pressButton(page, "Switch account, Harbor Appliance Repair"),
   },
   {
     name: "create-business-errors",
+    login: "newOwner",
     variants: PHONE_ONLY,
     async show({ page, navigate }) {
       await navigate("CreateBusiness");
@@ -131,6 +133,7 @@ export default [
   },
   {
     name: "create-business",
+    login: "newOwner",
     async show(context) {
       const { page } = context;
       await openTownPicker(context);
@@ -141,9 +144,10 @@ export default [
       await page.getByLabel("Business phone").fill("(503) 555-0123");
     },
   },
-  { name: "town-picker", variants: PHONE_ONLY, show: openTownPicker },
+  { name: "town-picker", login: "newOwner", variants: PHONE_ONLY, show: openTownPicker },
   {
     name: "town-picker-denied",
+    login: "newOwner",
     variants: PHONE_ONLY,
     async show(context) {
       await context.page.evaluate(() =>
@@ -155,6 +159,7 @@ export default [
   },
   {
     name: "town-picker-results",
+    login: "newOwner",
     async show(context) {
       await openTownPicker(context);
       await context.page.getByLabel("Town or city").fill("Portl");
@@ -163,6 +168,7 @@ export default [
   ...["none", "trialing", "active", "past_due", "canceled"].map(createSubscriptionScene),
   {
     name: "subscription-unreachable",
+    login: "newOwner",
     variants: PHONE_ONLY,
     async show({ page, navigate }) {
       await page.evaluate(() =>
@@ -179,18 +185,25 @@ export default [
     show: ({ page, businessId }) =>
       page.goto(`${FUNCTIONS_BASE_URL}/serveFakeBilling?businessId=${businessId}`),
   },
-  { name: "settings", show: ({ navigate }) => navigate("Settings") },
+  { name: "settings", login: "newOwner", show: ({ navigate }) => navigate("Settings") },
   {
     name: "settings-name",
+    login: "newOwner",
     variants: PHONE_ONLY,
     async show({ page, navigate }) {
       await navigate("Settings");
       await page.getByText("Change your name").click();
     },
   },
-  { name: "add-contact", variants: PHONE_ONLY, show: ({ navigate }) => navigate("AddContact") },
+  {
+    name: "add-contact",
+    login: "newOwner",
+    variants: PHONE_ONLY,
+    show: ({ navigate }) => navigate("AddContact"),
+  },
   {
     name: "add-contact-code",
+    login: "newOwner",
     variants: PHONE_ONLY,
     async show({ page, navigate }) {
       await navigate("AddContact");

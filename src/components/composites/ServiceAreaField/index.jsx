@@ -29,7 +29,7 @@ export default function ServiceAreaField({ disabled = false }) {
       <TownPicker
         label="Service area"
         valueLabel={area && centerName}
-        explanation="Sentby reads your location once, to center your service area."
+        explanation="We read your location once, to center your area."
         error={error}
         disabled={disabled}
         onSelect={selectLocality}

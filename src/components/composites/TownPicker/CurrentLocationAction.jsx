@@ -41,7 +41,7 @@ export default function CurrentLocationAction({ explanation, onSelect }) {
       {status === "denied" ? (
         <Notice
           tone="warning"
-          message="Location is off for Sentby. Type your town instead."
+          message="Location is off. Type your town instead."
           action={{ label: "Open Settings", onPress: () => links.openSettings() }}
         />
       ) : null}

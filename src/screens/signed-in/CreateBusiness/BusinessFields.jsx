@@ -5,7 +5,7 @@ import FormSelectField from "../../../components/composites/FormSelectField";
 import FormTextField from "../../../components/composites/FormTextField";
 import ServiceAreaField from "../../../components/composites/ServiceAreaField";
 
-export const CATEGORY_OPTIONS = Object.entries(CATEGORY_LABELS).map(([value, label]) => ({
+const CATEGORY_OPTIONS = Object.entries(CATEGORY_LABELS).map(([value, label]) => ({
   value,
   label,
 }));

@@ -38,7 +38,7 @@ export default function AboutSection() {
           chevron
           leading={<IconTile icon="map-outline" />}
           title="Data credits"
-          subtitle="Towns adapted from GeoNames, CC BY 4.0"
+          subtitle="Towns: GeoNames, CC BY 4.0"
           onPress={openDataCredits}
         />
         <ListRow

@@ -64,7 +64,7 @@ export default function AddContact({ navigation }) {
         ) : (
           <Form form={form}>
             <Text tone="secondary">
-              Sign in and get team invitations either way. We’ll send a code to check that it’s
+              Use it to sign in and to get team invitations. We’ll send a code to check that it’s
               yours.
             </Text>
             <FormTextField autoFocus name="contact" kind={contactType} label={label} />

@@ -52,7 +52,7 @@ export default function Subscription({ navigation }) {
 
   return (
     <Screen title="Subscription" width="form" footer={footer}>
-      {isUnreachable ? (
+      {isUnreachable && !request.error ? (
         <Notice tone="warning" message="We can’t reach billing. This is your last known status." />
       ) : null}
       <PlanCard statusDetails={statusDetails} />

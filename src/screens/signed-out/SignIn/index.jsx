@@ -6,19 +6,26 @@ import FormTextField from "../../../components/composites/FormTextField";
 import Stack from "../../../components/primitives/Stack";
 import Text from "../../../components/primitives/Text";
 import { useServices } from "../../../services/ServicesContext";
+import { useLayout } from "../../../utils/useLayout";
 import { useOperationForm } from "../../../utils/useOperationForm";
 import { useRequestCode } from "./mutations";
 import SignInLayout from "./SignInLayout";
 
+// In a shorter window the full pitch would push Send code off the screen.
+const MIN_FULL_PITCH_HEIGHT = 660;
+
 function Pitch() {
+  const hasFullPitch = useLayout().height >= MIN_FULL_PITCH_HEIGHT;
   return (
     <Stack gap="sm">
-      <Text variant="display" tone="onGradient">
+      <Text variant={hasFullPitch ? "display" : "title"} tone="onGradient">
         Know who sends you&nbsp;business.
       </Text>
-      <Text tone="onGradient">
-        Reviews, referrals and deals for businesses that grow by word of mouth.
-      </Text>
+      {hasFullPitch ? (
+        <Text tone="onGradient">
+          Reviews, referrals and deals for businesses that grow by word of mouth.
+        </Text>
+      ) : null}
     </Stack>
   );
 }
