@@ -1,6 +1,7 @@
 import { useWindowDimensions } from "react-native";
 import { breakpoints } from "./theme";
 
+const NARROW_WIDTH = 375;
 const LARGE_FONT_SCALE = 1.4;
 
 export function useLayout() {
@@ -8,6 +9,7 @@ export function useLayout() {
   return {
     width,
     height,
+    isNarrow: width < NARROW_WIDTH,
     isTablet: width >= breakpoints.tablet,
     isSplit: width >= breakpoints.split,
     isLargeText: fontScale >= LARGE_FONT_SCALE,

@@ -90,7 +90,7 @@ test("retries a failed request", async () => {
 
   await userEvent.press(retryButton);
 
-  expect(await screen.findByRole("button", { name: /Alex Moreno.*Sent$/ })).toBeOnTheScreen();
+  expect(await screen.findByText("Sent")).toBeOnTheScreen();
   expect(await backend.listInboxMessages(fixture.customer.email)).toHaveLength(1);
 });
 

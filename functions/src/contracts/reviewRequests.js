@@ -51,7 +51,7 @@ export function findMessageBlocker(customer, channel, { now, timeZone }) {
     const endText = formatCooldownEnd(customer.cooldownEndsAt, timeZone, now);
     return {
       reason: "request_cooldown",
-      message: `${firstName} was asked in the last ${COOLDOWN_DAYS} days. Try after ${endText}, or show a QR code.`,
+      message: `Try after ${endText}, or show a QR code. ${firstName} was asked in the last ${COOLDOWN_DAYS} days.`,
       retryAt: Number(customer.cooldownEndsAt),
     };
   }

@@ -24,9 +24,8 @@ test("acceptance check 4: an email request to a new customer arrives and is pend
   expect(message.text).toMatch(/Hi Tessa, thanks for choosing Cedar Plumbing.*\/r\/[\w-]{22}/s);
   await app.navigate("Reviews");
   await userEvent.press(await screen.findByRole("tab", { name: /Requests pending/ }));
-  expect(
-    await screen.findByRole("button", { name: /Tessa Whitfield.*Emailed today.*Sent/ }),
-  ).toBeOnTheScreen();
+  const row = await screen.findByRole("button", { name: /^Emailed today/ });
+  expect(row).toHaveTextContent(/Tessa Whitfield.*Sent$/);
 });
 
 test("acceptance check 5: a text 10 days after a request is blocked with a date to try after", async () => {

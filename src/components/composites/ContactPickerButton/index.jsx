@@ -82,7 +82,7 @@ export default function ContactPickerButton({ onPick, onEnterManually, ...button
           message={
             isExplaining
               ? "Your phone will ask for access next. Sentby reads only the person you pick, and never uploads your address book."
-              : "You can type the details instead. It takes a few seconds."
+              : "You can type the details instead."
           }
         />
       </Sheet>

@@ -11,7 +11,8 @@ import Row from "../../../components/primitives/Row";
 import Stack from "../../../components/primitives/Stack";
 import Text from "../../../components/primitives/Text";
 import { useAccount } from "../../../store/hooks/useAccount";
-import MessageBubble from "./MessageBubble";
+import { useLayout } from "../../../utils/useLayout";
+import MessageBubble, { PANEL_LINE_COUNT } from "./MessageBubble";
 import { useSendRequest } from "./mutations";
 import OwnPhoneLink from "./OwnPhoneLink";
 import { CHANNEL_ICONS, getMessageBlockers } from "./requestLabels";
@@ -25,6 +26,7 @@ export default function AskPanel({ customer }) {
   const { send, activeChannel, blocker, operations } = useSendRequest({
     onSent: () => navigation.isFocused() && navigation.goBack(),
   });
+  const { isNarrow } = useLayout();
   const customerId = customer.id;
   const isSending = activeChannel !== null;
   // A send starts the cooldown before it finishes, which must not show as a reason not to send.
@@ -53,7 +55,9 @@ export default function AskPanel({ customer }) {
       {customerBlocker ? (
         <Notice tone="warning" icon="time-outline" message={customerBlocker.message} />
       ) : null}
-      {openChannels.length > 0 ? <MessageBubble business={business} customer={customer} /> : null}
+      {openChannels.length > 0 ? (
+        <MessageBubble numberOfLines={PANEL_LINE_COUNT} business={business} customer={customer} />
+      ) : null}
       {missingLabels.length > 0 ? (
         <Row wrap justify="space-between">
           <Text variant="caption" tone="secondary">
@@ -72,7 +76,7 @@ export default function AskPanel({ customer }) {
           <Button
             key={channel}
             variant={getVariant(channel)}
-            icon={CHANNEL_ICONS[channel]}
+            icon={isNarrow ? null : CHANNEL_ICONS[channel]}
             label={MESSAGE_CHANNELS[channel].label}
             loading={activeChannel === channel}
             disabled={isDisabled || Boolean(blockers[channel])}
@@ -82,7 +86,7 @@ export default function AskPanel({ customer }) {
         ))}
         <Button
           variant={getVariant("qr")}
-          icon={CHANNEL_ICONS.qr}
+          icon={isNarrow ? null : CHANNEL_ICONS.qr}
           label="QR"
           disabled={isDisabled}
           hint={blocker?.message}

@@ -1,4 +1,5 @@
 import { useState } from "react";
+import { useKeyboardState } from "react-native-keyboard-controller";
 import { MAX_BULK_CUSTOMER_COUNT } from "sentby-functions/contracts/reviewRequests.js";
 import OperationNotice from "../../../components/composites/OperationNotice";
 import Screen from "../../../components/composites/Screen";
@@ -10,7 +11,7 @@ import { useAccount } from "../../../store/hooks/useAccount";
 import CustomerPicker from "../Customers/CustomerPicker";
 import BulkResults from "./BulkResults";
 import BulkSendButton from "./BulkSendButton";
-import MessageBubble from "./MessageBubble";
+import MessageBubble, { PANEL_LINE_COUNT } from "./MessageBubble";
 import RecipientRow from "./RecipientRow";
 import { useBulkSend } from "./useBulkSend";
 
@@ -19,6 +20,7 @@ export default function BulkRequest() {
   const bulkSend = useBulkSend();
   // The records are kept, not their ids, because a search replaces the listed rows.
   const [customers, setCustomers] = useState([]);
+  const isKeyboardVisible = useKeyboardState(({ isVisible }) => isVisible);
   const { operation, resultsById } = bulkSend;
   const checkedIds = new Set(customers.map(({ id }) => id));
   const isFull = customers.length === MAX_BULK_CUSTOMER_COUNT;
@@ -32,13 +34,14 @@ export default function BulkRequest() {
 
   if (resultsById) return <BulkResults bulkSend={bulkSend} customers={customers} />;
 
-  const panel = customers.length > 0 && (
+  // Above the keyboard, the panel would cover the matches of a search.
+  const panel = customers.length > 0 && !isKeyboardVisible && (
     <Stack>
       <Section
         title={`${customers.length} selected`}
         action={operation.isPending ? null : { label: "Clear", onPress: () => setCustomers([]) }}
       />
-      <MessageBubble business={business} customer={customers[0]} />
+      <MessageBubble numberOfLines={PANEL_LINE_COUNT} business={business} customer={customers[0]} />
       {isFull ? (
         <Notice message={`You can ask up to ${MAX_BULK_CUSTOMER_COUNT} customers at once.`} />
       ) : null}

@@ -38,9 +38,9 @@ export default function QrOutcomeView({ isCompleted, customerName, onShowNewCode
       message={message}
       placeholder={<IconTile round icon={icon} tone={tone} size={128} />}
     >
-      <Button variant="tonal" label="Done" onPress={() => navigation.goBack()} />
+      <Button variant="onGradient" label="Done" onPress={() => navigation.goBack()} />
       <Button
-        variant="onGradient"
+        variant="tonal"
         icon="qr-code-outline"
         label="Show a new code"
         onPress={onShowNewCode}

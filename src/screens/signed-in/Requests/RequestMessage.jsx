@@ -66,7 +66,7 @@ export default function RequestMessage({ navigation }) {
             multiline
             name="message"
             label="Message"
-            hint="The review link is added at the end."
+            hint="We add the link at the end."
             maxLength={MAX_REQUEST_MESSAGE_LENGTH}
             onSelectionChange={({ nativeEvent }) => setSelection(nativeEvent.selection)}
           />

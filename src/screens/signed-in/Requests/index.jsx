@@ -4,6 +4,7 @@ import ContactPickerButton from "../../../components/composites/ContactPickerBut
 import Screen from "../../../components/composites/Screen";
 import Button from "../../../components/primitives/Button";
 import ButtonRow from "../../../components/primitives/ButtonRow";
+import { useLayout } from "../../../utils/useLayout";
 import CustomerPicker from "../Customers/CustomerPicker";
 import AskPanel from "./AskPanel";
 import RecipientRow from "./RecipientRow";
@@ -13,6 +14,7 @@ import { useCustomer } from "./useCustomer";
 export default function RequestReview({ navigation, route }) {
   const customerId = route.params?.customerId;
   const customer = useCustomer(customerId);
+  const { isNarrow } = useLayout();
 
   const selectCustomer = useCallback(
     ({ id }) => {
@@ -22,6 +24,11 @@ export default function RequestReview({ navigation, route }) {
     [navigation],
   );
 
+  // The panel sits above the keyboard, where it would cover the matches.
+  function clearSelection() {
+    if (customerId) navigation.setParams({ customerId: undefined });
+  }
+
   function openCustomerForm(initialValues) {
     navigation.navigate("CustomerForm", { initialValues, returnTo: route.name });
   }
@@ -29,12 +36,18 @@ export default function RequestReview({ navigation, route }) {
   const actions = (
     <ButtonRow equal>
       <ContactPickerButton
+        icon={isNarrow ? null : "book-outline"}
         onPick={({ name, phones, emails }) =>
           openCustomerForm({ name, phone: phones[0], email: emails[0] })
         }
         onEnterManually={() => openCustomerForm()}
       />
-      <Button variant="tonal" icon="add" label="New customer" onPress={() => openCustomerForm()} />
+      <Button
+        variant="tonal"
+        icon={isNarrow ? null : "add"}
+        label="New customer"
+        onPress={() => openCustomerForm()}
+      />
     </ButtonRow>
   );
 
@@ -53,6 +66,7 @@ export default function RequestReview({ navigation, route }) {
         rowComponent={RecipientRow}
         selectedId={customerId}
         onSelect={selectCustomer}
+        onSearchTextChange={clearSelection}
         empty={{
           message: "Add the person you just worked for, or let them scan a code.",
           action: {

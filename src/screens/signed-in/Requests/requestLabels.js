@@ -42,7 +42,9 @@ export function describeAvailability(customer, { timeZone, countryCode }, now = 
   if (customer.optedOut) return "Opted out of texts and emails";
   if (!(customer.cooldownEndsAt > now)) return formatCustomerContact(customer, countryCode);
   const askedText = formatDay(customer.lastRequestedAt, timeZone, now);
-  return `Asked ${askedText} · text or email after ${formatCooldownEnd(customer.cooldownEndsAt, timeZone, now)}`;
+  const endText = formatCooldownEnd(customer.cooldownEndsAt, timeZone, now);
+  // No-break spaces keep the date on one line.
+  return `Asked ${askedText} · text or email after ${endText.replaceAll(" ", "\u00A0")}`;
 }
 
 /** Returns the `findMessageBlocker` result of each message channel for `customer`. */
