@@ -1,3 +1,5 @@
 import { createBusiness } from "./createBusiness.js";
+import { setOpeningHours } from "./setOpeningHours.js";
+import { updateBusinessProfile } from "./updateBusinessProfile.js";
 
-export const businessHandlers = { createBusiness };
+export const businessHandlers = { createBusiness, setOpeningHours, updateBusinessProfile };

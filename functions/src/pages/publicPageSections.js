@@ -1,3 +1,4 @@
+import { aboutSection, hoursSection, openStatusSection } from "../businesses/publicPageSections.js";
 import { dealsSection, updatesSection } from "../content/liveContent.js";
 import { groupsSection } from "../groups/publicPageSection.js";
 import { teamSection } from "../team/publicPageSection.js";
@@ -6,4 +7,12 @@ import { teamSection } from "../team/publicPageSection.js";
  * The public business page's sections besides its reviews, in display order. Each is
  * `{ slot, templateName, load }`; see docs/pages.md.
  */
-export const publicPageSections = [dealsSection, updatesSection, teamSection, groupsSection];
+export const publicPageSections = [
+  openStatusSection,
+  dealsSection,
+  aboutSection,
+  updatesSection,
+  hoursSection,
+  teamSection,
+  groupsSection,
+];

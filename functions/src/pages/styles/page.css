@@ -1,11 +1,18 @@
+body {
+  display: flex;
+  flex-direction: column;
+  min-height: 100svh;
+}
 main {
   display: grid;
   gap: 20px;
+  width: 100%;
   max-width: 480px;
-  margin: auto;
+  margin: 0 auto;
   padding: 40px 20px 24px;
 }
 footer {
+  margin-top: auto;
   padding: 8px 20px 32px;
   text-align: center;
 }
@@ -38,6 +45,9 @@ form {
 .centered {
   justify-items: center;
   text-align: center;
+}
+.message {
+  padding: 40px 0 16px;
 }
 .secondary {
   color: var(--secondary);
@@ -253,4 +263,27 @@ form {
 .underlined {
   text-align: center;
   text-decoration: underline;
+}
+/* Each dot sits in the gap, so it is clipped when its item starts a new line. */
+.headline {
+  display: flex;
+  flex-wrap: wrap;
+  column-gap: 1em;
+  overflow: hidden;
+}
+.headline > * + *::before {
+  content: "·";
+  float: left;
+  width: 1em;
+  margin-left: -1em;
+  color: var(--secondary);
+  text-align: center;
+}
+.hours div {
+  display: flex;
+  justify-content: space-between;
+  gap: 12px;
+}
+.hours dd {
+  text-align: end;
 }
