@@ -2,7 +2,8 @@ import { collection, limit, orderBy, query, Timestamp, where } from "firebase/fi
 
 const DEFAULT_PAGE_SIZE = 20;
 
-// A list query is the plain object `{ path, where?, orderBy?, pageSize?, isTransient? }`.
+// A list query is the plain object
+// `{ path, where?, orderBy?, pageSize?, prefetchRowCount?, isTransient? }`.
 
 /** Returns the key of the list's rows in `savedData.lists`. */
 export function getListKey(listQuery) {

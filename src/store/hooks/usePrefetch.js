@@ -22,7 +22,8 @@ export function usePrefetch(getListQueries) {
     let isCurrent = true;
 
     async function prefetchList(listQuery) {
-      const rowLimit = Math.min(PREFETCH_ROW_COUNT, getPageSize(listQuery));
+      const { prefetchRowCount = PREFETCH_ROW_COUNT } = listQuery;
+      const rowLimit = Math.min(prefetchRowCount, getPageSize(listQuery));
       const snapshot = await getDocsFromServer(buildFirestoreQuery(firestore, listQuery, rowLimit));
       if (isCurrent) saveListSnapshot(dispatch, { listQuery, snapshot, rowLimit });
     }

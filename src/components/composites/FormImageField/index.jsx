@@ -11,6 +11,7 @@ import Row from "../../primitives/Row";
 import Stack from "../../primitives/Stack";
 import { useFormField } from "../Form/useFormField";
 
+export const SQUARE_IMAGE_DIMENSION = 512;
 const SQUARE_SIZE = 72;
 
 /** The value is null, `{ uri }` for a stored image, or `{ uri, base64 }` for a newly picked one. */
@@ -18,7 +19,7 @@ export default function FormImageField({
   name,
   label,
   square = false,
-  maxDimension = square ? 512 : 1280,
+  maxDimension = square ? SQUARE_IMAGE_DIMENSION : 1280,
   disabled = false,
   ...fieldProps
 }) {

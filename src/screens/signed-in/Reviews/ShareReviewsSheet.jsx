@@ -1,4 +1,5 @@
 import { buildEmbedCode, getWidgetUrl } from "sentby-functions/contracts/reviewWidget.js";
+import { getPublicPageUrl } from "sentby-functions/contracts/webLinks.js";
 import OperationNotice from "../../../components/composites/OperationNotice";
 import Section from "../../../components/composites/Section";
 import Sheet from "../../../components/composites/Sheet";
@@ -8,12 +9,12 @@ import Card from "../../../components/primitives/Card";
 import Text from "../../../components/primitives/Text";
 import { useServices } from "../../../services/ServicesContext";
 import { useAccount } from "../../../store/hooks/useAccount";
-import { useDeviceAction } from "./mutations";
+import { useDeviceAction } from "../../../store/hooks/useDeviceAction";
 
 export default function ShareReviewsSheet({ visible, onClose }) {
   const { config, links, sharing } = useServices();
   const { businessId } = useAccount();
-  const pageUrl = `${config.pagesBaseUrl}/b/${businessId}`;
+  const pageUrl = getPublicPageUrl(config.pagesBaseUrl, businessId);
   const embedCode = buildEmbedCode(config.pagesBaseUrl, businessId);
   const shareLinkAction = useDeviceAction(() => sharing.shareUrl(pageUrl));
   const shareCodeAction = useDeviceAction(() => sharing.shareText(embedCode));
