@@ -50,7 +50,7 @@ describe("Redemptions", () => {
     const { code, getDeal } = await renderPendingRedemption();
 
     await pressButton("Scan");
-    await pressButton("Turn on camera");
+    await pressButton("Continue");
     await fillField("Scanned text", code);
     fireEvent(screen.getByLabelText("Scanned text"), "submitEditing");
     await pressButton(CONFIRM_LABEL);

@@ -14,8 +14,7 @@ const RESULT_FIELD_NAMES = [
 
 async function findRedemption(scope) {
   const redemption = await findNewestRedemptionByCode(scope, scope.input.code);
-  if (!redemption)
-    throw createNotFoundRefusal("No customer has that code. Check it and try again.");
+  if (!redemption) throw createNotFoundRefusal("No customer has that code. Check it again.");
   requirePendingStatus(scope, redemption);
   return { redemption: pick(redemption, RESULT_FIELD_NAMES) };
 }

@@ -1,6 +1,7 @@
 import Badge from "../../../components/primitives/Badge";
-import Notice from "../../../components/primitives/Notice";
 import Stack from "../../../components/primitives/Stack";
+import Strong from "../../../components/primitives/Strong";
+import Text from "../../../components/primitives/Text";
 import { useAccount } from "../../../store/hooks/useAccount";
 import { useDocument } from "../../../store/hooks/useDocument";
 import { getRecordPath } from "../../../store/queries";
@@ -26,7 +27,9 @@ export default function PendingRedemption({ redemption, showsTerms = false, onDe
       />
       {isLargeText ? codeBadge : null}
       {showsTerms && deal?.dealTerms ? (
-        <Notice tone="neutral" title="Terms" message={deal.dealTerms} />
+        <Text>
+          <Strong>Terms:</Strong> {deal.dealTerms}
+        </Text>
       ) : null}
       <RedemptionActions redemption={redemption} onDecided={onDecided} />
     </Stack>

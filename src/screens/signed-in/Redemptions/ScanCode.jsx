@@ -26,8 +26,8 @@ export default function ScanCode() {
         <EmptyState
           icon="scan-outline"
           title="Scan instead of typing"
-          message="Sentby uses the camera only to read the QR code on a customer’s phone. It takes no pictures."
-          action={{ label: "Turn on camera", onPress: requestPermission }}
+          message="Next, your phone asks to allow the camera. Sentby only reads the customer’s QR code with it, and takes no pictures."
+          action={{ label: "Continue", onPress: requestPermission }}
         />
       ) : null}
       {status === "denied" ? (
