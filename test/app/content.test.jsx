@@ -128,7 +128,7 @@ test("opens a deal's page from its notification in the personal account", async 
   const { contentId } = await owner.createContent(DEAL);
   const { services } = await renderApp({ client: follower, isPersonal: true });
 
-  await press(/Cedar Plumbing.*\$25 off/);
+  await press(DEAL.title);
 
   const url = `${services.config.pagesBaseUrl}/b/${businessId}/deals/${contentId}`;
   expect(services.links.calls).toEqual([{ type: "page", url }]);

@@ -102,7 +102,7 @@ export default [
     isPublished: true,
     async show(context) {
       await fillDeal(context);
-      await pressButton(context.page, "Preview and publish");
+      await pressButton(context.page, "Preview");
     },
   },
   {

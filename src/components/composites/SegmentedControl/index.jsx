@@ -5,6 +5,8 @@ import Touchable from "../../primitives/Touchable";
 
 export default function SegmentedControl({ label, options, value, onChange }) {
   const styles = useThemedStyles(createStyles);
+  // Equal thirds would wrap on a small phone as soon as one label is long.
+  const minWidth = options.length === 2 ? "50%" : "25%";
   return (
     <View role="tablist" aria-label={label} style={styles.track}>
       {options.map((option) => {
@@ -17,7 +19,7 @@ export default function SegmentedControl({ label, options, value, onChange }) {
             aria-label={option.count ? `${option.label}, ${option.count}` : option.label}
             aria-selected={isSelected}
             onPress={() => onChange(option.value)}
-            style={[styles.target, { minWidth: `${Math.floor(100 / options.length)}%` }]}
+            style={[styles.target, { minWidth }]}
           >
             <View style={[styles.segment, isSelected && styles.selectedSegment]}>
               <Text

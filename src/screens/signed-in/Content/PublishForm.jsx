@@ -10,13 +10,18 @@ import ButtonRow from "../../../components/primitives/ButtonRow";
 import Notice from "../../../components/primitives/Notice";
 import Stack from "../../../components/primitives/Stack";
 import { useDisclosure } from "../../../utils/useDisclosure";
+import { useLayout } from "../../../utils/useLayout";
 import ContentFields from "./ContentFields";
 import PreviewSheet from "./PreviewSheet";
 import { DATE_FIELD_NAMES, usePublishForm } from "./usePublishForm";
 
+// On a narrower screen the full label wraps the footer, leaving little room above the keyboard.
+const MIN_FULL_LABEL_WIDTH = 360;
+
 export default function PublishForm({ content }) {
   const { form, action, validate, draftOperation, saveDraft } = usePublishForm(content);
   const preview = useDisclosure();
+  const { width } = useLayout();
   const isPublished = content !== null && !isUnpublished(content);
   const { errors } = form.formState;
 
@@ -48,7 +53,9 @@ export default function PublishForm({ content }) {
         <ButtonRow>
           <OperationButton
             operation={form.operation}
-            label={`Preview and ${action.label.toLowerCase()}`}
+            label={
+              width < MIN_FULL_LABEL_WIDTH ? "Preview" : `Preview and ${action.label.toLowerCase()}`
+            }
             onPress={openPreview}
           />
           <OperationButton
