@@ -1,5 +1,3 @@
-export const GROUP_SEARCH_RADIUS_KM = 50;
-
 /** Counts requests too. The public page lists every group, so this also bounds its reads. */
 export const MAX_GROUPS_PER_BUSINESS = 10;
 

@@ -1,5 +1,5 @@
 import { processDueRecords } from "../core/dueRecords.js";
-import { deleteRecord, getCollection, updateRecord } from "../core/records.js";
+import { deleteRecord, updateRecord } from "../core/records.js";
 import { getUserReference } from "../users/userRecords.js";
 import { processMatches } from "./processMatches.js";
 
@@ -16,7 +16,6 @@ function unlinkCustomers(services, userId) {
   const query = customers.where("consumerUserId", "==", userId);
   return processDueRecords(services, query, (scope, customer) => {
     updateRecord(scope, "customers", customer, { consumerUserId: null });
-    scope.transaction.delete(getCollection(scope, "consumerLinks").doc(userId));
   });
 }
 
@@ -33,7 +32,7 @@ export async function purgeAccount(services, userId) {
   const { errors } = await services.auth.deleteUsers([userId]);
   if (errors.length > 0) throw errors[0].error;
   await services.firestore.recursiveDelete(getUserReference({ services }, userId));
-  for (const collectionName of ["memberships", "followers"]) {
+  for (const collectionName of ["memberships", "followers", "consumerLinks"]) {
     await deleteUserRecords(services, collectionName, userId);
   }
   await unlinkCustomers(services, userId);

@@ -1,8 +1,9 @@
 import { sortBy, uniqBy } from "es-toolkit";
 import { distanceBetween, geohashQueryBounds } from "geofire-common";
-import { GROUP_SEARCH_RADIUS_KM } from "../contracts/groups.js";
 import { queryDocuments } from "../core/documents.js";
 import { getGroupCollection, getPublicGroup } from "./groupRecords.js";
+
+const GROUP_SEARCH_RADIUS_KM = 50;
 
 // A geohash range is not ordered by distance. The small search keeps the closest groups in the
 // result when the large one reaches its limit.

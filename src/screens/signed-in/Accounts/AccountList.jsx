@@ -1,6 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { useDispatch } from "react-redux";
 import { CATEGORY_LABELS } from "sentby-functions/contracts/categories.js";
+import { ROLE_LABELS } from "sentby-functions/contracts/team.js";
 import EmptyState from "../../../components/composites/EmptyState";
 import { useConfirmDiscard } from "../../../components/composites/Form/editedForms";
 import ListCard from "../../../components/composites/ListCard";
@@ -18,7 +19,6 @@ import AccountRow from "./AccountRow";
 import InvitationCard from "./InvitationCard";
 import { useAccountList } from "./queries";
 
-const ROLE_LABELS = { owner: "Owner", pro: "Pro" };
 const AVATAR_SIZE = 44;
 
 /** The content of the account picker and of the header's switcher. It refreshes on mount. */

@@ -34,7 +34,7 @@ const CONSEQUENCES = [
   },
 ];
 
-const OWNER_HINT = "First give each of these businesses another owner, or delete it.";
+const OWNER_HINT = "A business needs an owner. Add another one, or delete the business first.";
 
 function renderOwnedBusinesses({ businesses }) {
   if (businesses.length === 0) return null;

@@ -17,13 +17,13 @@ const CONSEQUENCES = [
     icon: "trash-outline",
     tone: "error",
     title: "Everything is deleted",
-    subtitle: "Customers, reviews, referrals, posts and photos",
+    subtitle: "Customers, reviews, posts and photos",
   },
   {
     icon: "globe-outline",
     tone: "error",
     title: "Your page goes offline",
-    subtitle: "Links you’ve sent and deal codes stop working",
+    subtitle: "Sent links and deal codes stop working",
   },
   {
     icon: "people-outline",
@@ -56,7 +56,7 @@ export default function DeleteBusiness({ navigation }) {
         tone="warning"
         icon="card-outline"
         title="Cancel your plan first"
-        message="Deleting the business doesn’t cancel its plan. Until you cancel it, you’ll keep being charged."
+        message="Deleting the business doesn’t cancel its plan. If it has one, you’ll be charged until you cancel."
         action={{ label: "View subscription", onPress: () => navigation.navigate("Subscription") }}
       />
       <Section title="This can’t be undone">

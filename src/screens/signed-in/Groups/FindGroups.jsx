@@ -1,6 +1,6 @@
 import { useState } from "react";
+import { useDispatch } from "react-redux";
 import { formatCount } from "sentby-functions/contracts/formatting.js";
-import { GROUP_SEARCH_RADIUS_KM } from "sentby-functions/contracts/groups.js";
 import AreaPreview from "../../../components/composites/AreaPreview";
 import PagedList from "../../../components/composites/PagedList";
 import Screen from "../../../components/composites/Screen";
@@ -10,6 +10,7 @@ import Card from "../../../components/primitives/Card";
 import { useAccount } from "../../../store/hooks/useAccount";
 import { useList } from "../../../store/hooks/useList";
 import { useOperationQuery } from "../../../store/hooks/useOperationQuery";
+import { openHelp } from "../../../store/overlaySlice";
 import { formatDistance } from "../../../utils/distances";
 import GroupBlockerNotice from "./GroupBlockerNotice";
 import GroupCard from "./GroupCard";
@@ -30,6 +31,7 @@ function SearchResultRow({ row: group, memberships }) {
 }
 
 export default function FindGroups() {
+  const dispatch = useDispatch();
   const { businessId, business, countryCode } = useAccount();
   const [locality, setLocality] = useState({
     ...business.serviceArea,
@@ -41,7 +43,6 @@ export default function FindGroups() {
 
   const groups = (search.data?.groups ?? []).map((group) => ({ ...group, id: group.groupId }));
   const localityName = locality.townName ?? "Your location";
-  const radiusText = formatDistance(GROUP_SEARCH_RADIUS_KM, countryCode);
   const countText = formatCount(groups.length, "group");
 
   const header = (
@@ -62,7 +63,7 @@ export default function FindGroups() {
             />
           </Card>
           <GroupBlockerNotice />
-          <Section title={countText} detail={`Within ${radiusText}`} />
+          <Section title={countText} detail="Nearest first" />
         </>
       ) : null}
     </>
@@ -78,7 +79,8 @@ export default function FindGroups() {
         empty={{
           icon: "map-outline",
           title: "No groups here yet",
-          message: `There’s none within ${radiusText}. Try another town, or tell us about your group with the ? button.`,
+          message: "Try another town. If your chamber is missing, tell us and we’ll look into it.",
+          action: { label: "Tell us", variant: "tonal", onPress: () => dispatch(openHelp()) },
         }}
       />
     </Screen>

@@ -3,5 +3,5 @@ import { useOperation } from "../../../store/hooks/useOperation";
 
 /** Says once, above a list, why the action of every GroupCard is disabled. */
 export default function GroupBlockerNotice() {
-  return <OperationNotice operation={useOperation("requestToJoinGroup")} />;
+  return <OperationNotice hideOffline operation={useOperation("requestToJoinGroup")} />;
 }

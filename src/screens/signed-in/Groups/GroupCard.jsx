@@ -2,14 +2,14 @@ import { getGroupPagePath } from "sentby-functions/contracts/groups.js";
 import ListRow from "../../../components/composites/ListRow";
 import OperationButton from "../../../components/composites/OperationButton";
 import OperationNotice from "../../../components/composites/OperationNotice";
-import Badge from "../../../components/primitives/Badge";
+import StatusLine from "../../../components/composites/StatusLine";
 import Button from "../../../components/primitives/Button";
 import ButtonRow from "../../../components/primitives/ButtonRow";
 import Card from "../../../components/primitives/Card";
 import IconTile from "../../../components/primitives/IconTile";
 import Text from "../../../components/primitives/Text";
 import { useServices } from "../../../services/ServicesContext";
-import { useDeviceAction } from "../Reviews/mutations";
+import { useDeviceAction } from "../../../store/hooks/useDeviceAction";
 import { useGroupAction } from "./mutations";
 
 const STATUS_BADGES = {
@@ -31,24 +31,23 @@ export default function GroupCard({ groupId, name, subtitle, description, status
         padded={false}
         leading={<IconTile icon="business-outline" size={48} />}
         title={name}
-        subtitle={subtitle}
-        trailing={status ? <Badge {...STATUS_BADGES[status]} /> : null}
+        subtitle={<StatusLine badge={STATUS_BADGES[status]} caption={subtitle} />}
       />
       {description ? <Text tone="secondary">{description}</Text> : null}
       {operation.error || openAction.error ? (
         <OperationNotice operations={[operation, openAction]} />
       ) : null}
       <ButtonRow equal>
-        <OperationButton
-          operation={operation}
-          aria-label={`${buttonProps.label}, ${name}`}
-          {...buttonProps}
-        />
         <Button
           variant="tonal"
           label="View page"
           aria-label={`View page, ${name}`}
           onPress={() => openAction.execute()}
+        />
+        <OperationButton
+          operation={operation}
+          aria-label={`${buttonProps.label}, ${name}`}
+          {...buttonProps}
         />
       </ButtonRow>
     </Card>

@@ -16,12 +16,7 @@ function GroupMembershipRow({ row }) {
       ? `Since ${formatMonth(row.joinedAt, timeZone)}`
       : `Asked ${formatDay(row.requestedAt, timeZone)}`;
   return (
-    <GroupCard
-      groupId={row.groupId}
-      name={row.groupName}
-      subtitle={[row.groupTownName, dateText].filter(Boolean).join(" · ")}
-      status={row.status}
-    />
+    <GroupCard groupId={row.groupId} name={row.groupName} subtitle={dateText} status={row.status} />
   );
 }
 

@@ -14,7 +14,7 @@ import PermissionsSection from "./PermissionsSection";
 const DELIVERY_NOTICES = {
   failed: {
     tone: "error",
-    message: "We couldn’t send this invitation. Check the spelling, then resend it.",
+    message: "We couldn’t send this invitation. Resend it, or revoke it if it’s misspelled.",
   },
   own_phone: {
     tone: "warning",

@@ -1,4 +1,4 @@
-import { toDateTime } from "sentby-functions/contracts/formatting.js";
+import { formatMonth } from "sentby-functions/contracts/formatting.js";
 import { getFirstName } from "sentby-functions/contracts/names.js";
 import { findMemberChangeDenial, ROLE_LABELS } from "sentby-functions/contracts/team.js";
 import ListCard from "../../../components/composites/ListCard";
@@ -23,7 +23,7 @@ export default function MemberDetail({ member, onRemoved }) {
   const isSelf = member.id === actor.id;
   const name = getMemberName(member, countryCode);
   const shortName = isSelf ? "you" : getFirstName(member.displayName) || name;
-  const joinedMonth = toDateTime(member.joinedAt, timeZone).toFormat("LLLL yyyy");
+  const joinedMonth = formatMonth(member.joinedAt, timeZone);
 
   return (
     <>
@@ -36,7 +36,7 @@ export default function MemberDetail({ member, onRemoved }) {
           trailing={<Badge label="Active" tone="success" />}
         />
       </Card>
-      <OperationNotice operation={{ blocker }} />
+      <OperationNotice hideOffline operation={{ blocker }} />
       {denial && !blocker ? (
         <Notice tone="neutral" icon="lock-closed-outline" message={denial} />
       ) : null}

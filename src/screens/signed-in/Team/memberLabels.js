@@ -7,6 +7,13 @@ export const CONTACT_ICONS = { email: "mail-outline", phone: "chatbubble-outline
 
 export const GRANT_LIMIT_TEXT = "You can give only the permissions that you have.";
 
+const INVITATION_BADGES = {
+  invited: { label: "Pending", tone: "warning" },
+  expired: { label: "Expired", tone: "neutral" },
+  declined: { label: "Declined", tone: "neutral" },
+};
+const FAILED_BADGE = { label: "Not sent", tone: "error" };
+
 export function getMemberName({ displayName, inviteContact }, countryCode) {
   return displayName || formatContact(inviteContact, countryCode);
 }
@@ -21,16 +28,11 @@ export function describePermissions(member) {
 /** Returns the `badge` props and the `caption` that tell the state of `invitation` now. */
 export function describeInvitation(invitation, timeZone) {
   const status = getMembershipStatus(invitation, Date.now());
-  const expiryDay = formatDay(invitation.expiresAt, timeZone);
-  if (status === "declined") {
-    const caption = `Invited ${formatDay(invitation.invitedAt, timeZone)}`;
-    return { badge: { label: "Declined", tone: "neutral" }, caption };
-  }
-  if (status === "expired") {
-    return { badge: { label: "Expired", tone: "neutral" }, caption: `Ran out ${expiryDay}` };
-  }
-  if (invitation.deliveryStatus === "failed") {
-    return { badge: { label: "Not sent", tone: "error" }, caption: "The message didn’t go out" };
-  }
-  return { badge: { label: "Pending", tone: "warning" }, caption: `Expires ${expiryDay}` };
+  const isFailed = status === "invited" && invitation.deliveryStatus === "failed";
+  const badge = isFailed ? FAILED_BADGE : INVITATION_BADGES[status];
+  const caption =
+    status === "invited" && !isFailed
+      ? `Expires ${formatDay(invitation.expiresAt, timeZone)}`
+      : `Invited ${formatDay(invitation.invitedAt, timeZone)}`;
+  return { badge, caption };
 }
