@@ -41,7 +41,7 @@ function HistoryRow({ row: redemption }) {
   );
 }
 
-export default function HistoryList() {
+export default function HistoryList({ heading }) {
   const { businessId } = useAccount();
   const [status, setStatus] = useState("confirmed");
   const list = useList(getRedemptionsQuery(businessId, status));
@@ -51,12 +51,15 @@ export default function HistoryList() {
       list={list}
       rowComponent={HistoryRow}
       header={
-        <SegmentedControl
-          label="History"
-          options={STATUS_OPTIONS}
-          value={status}
-          onChange={setStatus}
-        />
+        <>
+          {heading}
+          <SegmentedControl
+            label="History"
+            options={STATUS_OPTIONS}
+            value={status}
+            onChange={setStatus}
+          />
+        </>
       }
       empty={EMPTY_STATES[status]}
     />

@@ -39,10 +39,10 @@ export default function Viewfinder() {
         ) : null}
         <View style={styles.target} />
       </View>
+      <LookupProgress operation={operation} />
       <Text tone="secondary" align="center">
         Point the camera at the QR code on the customer’s phone.
       </Text>
-      <LookupProgress operation={operation} />
       <FoundCodeSheet
         lookup={lookup}
         onClose={resumeScanning}

@@ -51,7 +51,7 @@ export default function Redemptions() {
   };
 
   return (
-    <Screen title="Redemptions" scroll={false} width={isSplit ? "content" : "form"}>
+    <Screen title="Redemptions" scroll={false} width={isSplit ? "full" : "form"}>
       <Row fill gap="none" align="stretch">
         <Stack fill>
           <PagedList
@@ -63,7 +63,7 @@ export default function Redemptions() {
         </Stack>
         {isSplit ? (
           <Stack fill>
-            <HistoryList />
+            <HistoryList heading={<Section title="Past redemptions" />} />
           </Stack>
         ) : null}
       </Row>
