@@ -83,7 +83,7 @@ test("shows a referrer's page beside the full ranking on a tablet", async () => 
     "Joe Lindqvist",
     "Honest every time.",
     /^Noted by Olivia Grant/,
-    "No saved deals yet.",
+    "No saved deals yet",
   ]) {
     expect(await screen.findByText(text)).toBeOnTheScreen();
   }

@@ -127,6 +127,15 @@ const phoneScenes = [
       await page.getByRole("heading", { name: "Already on file" }).waitFor();
     },
   },
+  {
+    name: "customer-form-error",
+    async show(context) {
+      await openForCustomer(context, "CustomerForm", "Maria Okafor");
+      await context.page.getByLabel("Mobile number").fill("555-01");
+      await pressButton(context.page, "Save changes");
+      await context.page.getByText("Enter the full phone number").waitFor();
+    },
+  },
   { name: "customer-new", show: (context) => openForCustomer(context, "Customer", "Omar Haddad") },
   {
     name: "customer-history",

@@ -2,12 +2,15 @@ import { useNavigation } from "@react-navigation/native";
 import ListPreview from "../../../components/composites/ListPreview";
 import Section from "../../../components/composites/Section";
 import Button from "../../../components/primitives/Button";
+import Card from "../../../components/primitives/Card";
+import Icon from "../../../components/primitives/Icon";
+import Row from "../../../components/primitives/Row";
 import Text from "../../../components/primitives/Text";
 import { useAccount } from "../../../store/hooks/useAccount";
 import { useList } from "../../../store/hooks/useList";
 import { getReferrerAnswersQuery } from "../Referrals/queries";
 import ReferredCustomerRow from "../Referrals/ReferredCustomerRow";
-import CustomerReviewCard from "./CustomerReviewCard";
+import CompactReviewCard from "../Reviews/CompactReviewCard";
 import { getCustomerHistoryQuery, HISTORY_PAGE_SIZE } from "./queries";
 import SavedDealRow from "./SavedDealRow";
 import ThankYouNoteCard from "./ThankYouNoteCard";
@@ -17,8 +20,8 @@ const SECTIONS = [
     title: "Reviews",
     collectionName: "reviews",
     timeFieldName: "createdAt",
-    rowComponent: CustomerReviewCard,
-    emptyText: "No review yet.",
+    rowComponent: CompactReviewCard,
+    empty: { icon: "star-outline", text: "No review yet" },
   },
   {
     title: "Saved deals",
@@ -26,23 +29,34 @@ const SECTIONS = [
     timeFieldName: "savedAt",
     rowComponent: SavedDealRow,
     isGrouped: true,
-    emptyText: "No saved deals yet.",
+    empty: { icon: "pricetag-outline", text: "No saved deals yet" },
   },
   {
     title: "Thank-you notes",
     collectionName: "thankYouNotes",
     timeFieldName: "createdAt",
     rowComponent: ThankYouNoteCard,
-    emptyText: "No notes yet.",
+    empty: { icon: "heart-outline", text: "No notes yet" },
   },
 ];
 
-function HistoryRows({ list, emptyText, ...previewProps }) {
+function EmptyHistory({ icon, text }) {
+  return (
+    <Card>
+      <Row>
+        <Icon name={icon} tone="secondary" />
+        <Text tone="secondary">{text}</Text>
+      </Row>
+    </Card>
+  );
+}
+
+function HistoryRows({ list, empty, ...previewProps }) {
   return (
     <ListPreview
       list={list}
       limit={list.hasMore ? list.rows.length - 1 : undefined}
-      empty={<Text tone="secondary">{emptyText}</Text>}
+      empty={<EmptyHistory {...empty} />}
       {...previewProps}
     />
   );
@@ -51,15 +65,10 @@ function HistoryRows({ list, emptyText, ...previewProps }) {
 function HistorySection({ customerId, section }) {
   const { businessId } = useAccount();
   const list = useList(getCustomerHistoryQuery(businessId, customerId, section));
-  const { title, rowComponent, isGrouped = false, emptyText } = section;
+  const { title, rowComponent, isGrouped = false, empty } = section;
   return (
     <Section title={title}>
-      <HistoryRows
-        list={list}
-        rowComponent={rowComponent}
-        grouped={isGrouped}
-        emptyText={emptyText}
-      />
+      <HistoryRows list={list} rowComponent={rowComponent} grouped={isGrouped} empty={empty} />
       {list.hasMore ? (
         <Button
           variant="text"
@@ -84,7 +93,11 @@ function ReferralsSection({ customerId, firstName, referralCount }) {
   };
   return (
     <Section title={`People ${firstName} sent`} action={list.hasMore && seeAllAction}>
-      <HistoryRows list={list} rowComponent={ReferredCustomerRow} emptyText="No referrals yet." />
+      <HistoryRows
+        list={list}
+        rowComponent={ReferredCustomerRow}
+        empty={{ icon: "people-outline", text: "No referrals yet" }}
+      />
     </Section>
   );
 }

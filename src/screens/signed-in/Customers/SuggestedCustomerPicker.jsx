@@ -12,6 +12,6 @@ export default function SuggestedCustomerPicker({ similarTo, ...pickerProps }) {
   const mayHaveSuggestions =
     query !== null &&
     (status === "loading" || rows.some(({ id }) => id !== pickerProps.excludedId));
-  const suggestionProps = mayHaveSuggestions && { query, title: "Could it be?" };
+  const suggestionProps = mayHaveSuggestions && { query, title: "Suggestions" };
   return <CustomerPicker {...pickerProps} {...suggestionProps} />;
 }

@@ -46,12 +46,12 @@ export default function MatchActions({ answer, operation }) {
       ? {
           label: "Undo match",
           icon: "arrow-undo-outline",
-          description: `Goes back to “${referrerText}”`,
+          description: `Keeps “${referrerText}” as typed text`,
           onPress: () => undoMatch(false),
         }
       : { label: "Remove answer", icon: "trash-outline", destructive: true, onPress: removeAnswer },
     sameMatches.rows.length > 1 && {
-      label: "Undo all with the same words",
+      label: "Undo all identical answers",
       icon: "layers-outline",
       description: `Every “${referrerText}” matched to ${referrerName}`,
       onPress: () => undoMatch(true),

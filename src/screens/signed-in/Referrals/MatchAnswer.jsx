@@ -42,7 +42,7 @@ function MatchFooter({ answer, referrer, isSameTextPreselected, onMatched }) {
       {otherAnswerCount > 0 ? (
         <CheckboxRow
           padded={false}
-          title={`Also match ${formatCount(otherAnswerCount, "other answer")} with the same words`}
+          title={`Also match ${formatCount(otherAnswerCount, "identical answer")}`}
           value={includeSameText}
           onValueChange={setIncludeSameText}
         />

@@ -38,6 +38,7 @@ function ChooseReferrer({ navigation, customerId }) {
   const operation = useOperation("addReferralAnswer");
   const [referrer, setReferrer] = useState(null);
   const [typedText, setTypedText] = useState("");
+  const [isSaved, setIsSaved] = useState(false);
   const firstName = customer ? getFirstName(customer.name) : "this customer";
 
   function changeText(text) {
@@ -45,13 +46,18 @@ function ChooseReferrer({ navigation, customerId }) {
     setReferrer(null);
   }
 
+  function closeAfterSave() {
+    setIsSaved(true);
+    navigation.goBack();
+  }
+
   function saveAnswer() {
     const answer = referrer ? { referrerCustomerId: referrer.id } : { referrerText: typedText };
-    const options = { successMessage: "Answer recorded", onSuccess: () => navigation.goBack() };
+    const options = { successMessage: "Answer recorded", onSuccess: closeAfterSave };
     operation.execute({ customerId, ...answer }, options);
   }
 
-  if (storedAnswer && !operation.isPending) {
+  if (storedAnswer && !operation.isPending && !isSaved) {
     const referrerLabel = storedAnswer.referrerName ?? `“${storedAnswer.referrerText}”`;
     return (
       <Screen {...SCREEN_PROPS} scroll>

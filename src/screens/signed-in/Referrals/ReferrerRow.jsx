@@ -1,6 +1,7 @@
 import { capitalizeText, formatCount } from "sentby-functions/contracts/formatting.js";
 import { needsThanks } from "sentby-functions/contracts/referrals.js";
 import Avatar from "../../../components/primitives/Avatar";
+import Badge from "../../../components/primitives/Badge";
 import Icon from "../../../components/primitives/Icon";
 import IconTile from "../../../components/primitives/IconTile";
 import Row from "../../../components/primitives/Row";
@@ -47,16 +48,14 @@ export default function ReferrerRow({
       )}
       <Stack fill gap="sm">
         <Row gap="sm">
-          <Row fill wrap gap="none" style={styles.referrerLabels}>
-            <Text variant="strong" style={styles.shrinking}>
-              {name}
-            </Text>
-            {isTop ? <Icon name="trophy" tone="star" size={15} /> : null}
-            {isUnthanked ? (
-              <Text variant="small" weight="medium" tone="warning">
-                Not thanked
+          <Row fill wrap gap="xs" justify="space-between">
+            <Row gap="xs" style={styles.shrinking}>
+              <Text variant="strong" style={styles.shrinking}>
+                {name}
               </Text>
-            ) : null}
+              {isTop ? <Icon name="trophy" tone="star" size={15} /> : null}
+            </Row>
+            {isUnthanked ? <Badge label="Not thanked" style={styles.thanksBadge} /> : null}
           </Row>
           <Text variant="strong" weight="bold">
             {count.toLocaleString("en-US")}

@@ -14,7 +14,8 @@ export const styles = StyleSheet.create({
     paddingVertical: spacing.sm,
   },
   rankedRow: { paddingVertical: spacing.md },
-  referrerLabels: { columnGap: 6 },
+  // Keeps a row with the badge as tall as one without.
+  thanksBadge: { marginVertical: -2 },
   shrinking: { flexShrink: 1 },
   matchLink: { justifyContent: "center", marginVertical: 0 },
 });
