@@ -156,7 +156,7 @@ describe("Insights", () => {
     const charts = await screen.findAllByLabelText(/by month|^Text: 4 sent, 2 opened, 1 answered$/);
 
     charts.forEach((chart) =>
-      fireEvent(chart, "layout", { nativeEvent: { layout: { width: 320 } } }),
+      fireEvent(chart, "layout", { nativeEvent: { layout: { width: 320, height: 156 } } }),
     );
 
     expect(charts).toHaveLength(3);

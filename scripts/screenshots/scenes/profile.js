@@ -51,8 +51,8 @@ export default [
     variants: PHONE_ONLY,
     act: ({ page }) => pressButton(page, "Time zone"),
   }),
-  createScene("hours", "OpeningHours"),
-  createScene("hours-overlap", "OpeningHours", {
+  createScene("opening-hours", "OpeningHours"),
+  createScene("opening-hours-overlap", "OpeningHours", {
     business: "Harbor Appliance Repair",
     variants: ["phone-light", "small"],
     async act({ page }) {
@@ -62,7 +62,7 @@ export default [
       await page.getByText("Monday’s hours overlap").waitFor();
     },
   }),
-  createScene("hours-copy", "OpeningHours", {
+  createScene("opening-hours-copy", "OpeningHours", {
     variants: PHONE_ONLY,
     act: ({ page }) => pressButton(page, "Copy"),
   }),

@@ -56,14 +56,14 @@ export default function ChannelFunnel({ counts }) {
           {formatAnswerRate(counts)}
         </Text>
       </Row>
-      <ChartCanvas label={label} height={BAR_HEIGHT}>
-        {(width) =>
+      <ChartCanvas label={label} minHeight={BAR_HEIGHT}>
+        {({ width }) =>
           stages.map(({ color, share }) => (
             <StageBar key={color} width={width * share} color={color} />
           ))
         }
       </ChartCanvas>
-      <Row aria-hidden wrap style={styles.legend}>
+      <Row aria-hidden wrap gap="none" style={styles.legend}>
         {stages.map(({ color, text }) => (
           <Row key={color} gap="xs">
             <View style={[styles.legendDot, { backgroundColor: color }]} />

@@ -1,21 +1,21 @@
 import { useState } from "react";
-import { View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import Svg from "react-native-svg";
 
-/** An SVG as wide as its parent, which draws `children(width)`. `label` is its text form. */
-export default function ChartCanvas({ label, height, children }) {
-  const [width, setWidth] = useState(0);
+/** An SVG that fills its parent with `children({ width, height })`. `label` is its text form. */
+export default function ChartCanvas({ label, minHeight, children }) {
+  const [layout, setLayout] = useState(null);
   return (
     <View
       accessible
       role="img"
       aria-label={label}
-      style={{ height }}
-      onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+      style={{ flexGrow: 1, minHeight }}
+      onLayout={({ nativeEvent }) => setLayout(nativeEvent.layout)}
     >
-      {width > 0 ? (
-        <Svg width={width} height={height}>
-          {children(width)}
+      {layout?.width > 0 ? (
+        <Svg width={layout.width} height={layout.height} style={StyleSheet.absoluteFill}>
+          {children(layout)}
         </Svg>
       ) : null}
     </View>

@@ -6,9 +6,9 @@ import { useLayout } from "../../../utils/useLayout";
 import ChartCanvas from "./ChartCanvas";
 import ChartLabel from "./ChartLabel";
 
-const HEIGHT = 156;
+const MIN_HEIGHT = 156;
 const PLOT_TOP = 22;
-const PLOT_BOTTOM = HEIGHT - 22;
+const AXIS_HEIGHT = 22;
 const MIN_WIDTH_FOR_MONTH_LABEL = 26;
 
 /**
@@ -33,29 +33,30 @@ export default function MonthlyChart({ title, months, describeMonth, children })
     );
   }
 
-  function renderChart(width) {
+  function renderChart({ width, height }) {
+    const bottom = height - AXIS_HEIGHT;
     const columnWidth = width / months.length;
     const getX = (index) => (index + 0.5) * columnWidth;
     return (
       <>
-        <Line x1={0} x2={width} y1={PLOT_BOTTOM} y2={PLOT_BOTTOM} stroke={colors.border} />
+        <Line x1={0} x2={width} y1={bottom} y2={bottom} stroke={colors.border} />
         {months.map(({ key, label }, index) => (
           <ChartLabel
             key={key}
             x={getX(index)}
-            y={HEIGHT - 4}
+            y={height - 4}
             isStrong={index === months.length - 1}
           >
             {columnWidth < MIN_WIDTH_FOR_MONTH_LABEL ? label[0] : label}
           </ChartLabel>
         ))}
-        {children({ top: PLOT_TOP, bottom: PLOT_BOTTOM, columnWidth, getX })}
+        {children({ top: PLOT_TOP, bottom, columnWidth, getX })}
       </>
     );
   }
 
   return (
-    <ChartCanvas label={`${title}. ${lines.join(". ")}.`} height={HEIGHT}>
+    <ChartCanvas label={`${title}. ${lines.join(". ")}.`} minHeight={MIN_HEIGHT}>
       {renderChart}
     </ChartCanvas>
   );
