@@ -63,7 +63,7 @@ export default function ChannelFunnel({ counts }) {
           ))
         }
       </ChartCanvas>
-      <Row aria-hidden wrap gap="none" style={styles.legend}>
+      <Row aria-hidden wrap gap="sm">
         {stages.map(({ color, text }) => (
           <Row key={color} gap="xs">
             <View style={[styles.legendDot, { backgroundColor: color }]} />

@@ -30,7 +30,7 @@ export default function InsightCard({
         {emptyMessage ? (
           <Text tone="secondary">{emptyMessage}</Text>
         ) : (
-          <Row accessible wrap gap="none" align="baseline" style={styles.figureRow}>
+          <Row accessible wrap gap="sm" align="baseline">
             <Text variant="display">{figure}</Text>
             <Text variant="caption" tone="secondary">
               {caption}

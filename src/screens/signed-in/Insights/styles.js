@@ -1,11 +1,8 @@
 import { StyleSheet } from "react-native";
-import { spacing } from "../../../utils/theme";
 
 export const styles = StyleSheet.create({
   // Cards that sit side by side share the taller one's height.
   card: { flexGrow: 1, justifyContent: "space-between" },
-  figureRow: { columnGap: spacing.sm },
-  legend: { columnGap: spacing.md },
   legendDot: { width: 10, height: 10, borderRadius: 5 },
   title: { flexGrow: 1 },
 });

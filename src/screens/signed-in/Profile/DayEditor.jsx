@@ -31,7 +31,7 @@ export default function DayEditor({ shifts, onChange, onCopy }) {
   return (
     <Stack gap="sm" style={styles.dayEditor}>
       {isOpenAllDay ? null : shifts.map(renderShift)}
-      <Row wrap gap="none" style={styles.dayActions}>
+      <Row wrap gap="sm">
         <Chip
           role="checkbox"
           label="24 hours"
