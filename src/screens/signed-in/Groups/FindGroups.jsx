@@ -32,7 +32,7 @@ function SearchResultRow({ row: group, memberships }) {
 
 export default function FindGroups() {
   const dispatch = useDispatch();
-  const { businessId, business, countryCode } = useAccount();
+  const { businessId, business } = useAccount();
   const [locality, setLocality] = useState({
     ...business.serviceArea,
     townName: business.townName ?? "Your service area",
