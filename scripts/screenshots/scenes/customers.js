@@ -176,13 +176,7 @@ const phoneScenes = [
 ];
 
 export default [
-  {
-    name: "referrals",
-    async show({ page, navigate, variantName }) {
-      await navigate("Referrals");
-      if (variantName === "tablet") await pressButton(page, /^Maria Okafor, 7/);
-    },
-  },
+  { name: "referrals", show: ({ navigate }) => navigate("Referrals") },
   {
     name: "customers",
     async show({ page, navigate, variantName }) {

@@ -15,7 +15,7 @@ export default function Customers({ navigation }) {
   const { businessId, isOwner, hasPermission } = useAccount();
   const { data: summary } = useSummary();
   const { blocker } = useOperation("createCustomer");
-  const { selectedId, select } = useListSelection("Customer", "customerId");
+  const { selectedId, select, isSplit } = useListSelection("Customer", "customerId");
   const selectCustomer = useCallback(({ id }) => select(id), [select]);
   const menu = useDisclosure();
   const canAdd = hasPermission("requestReviews");
@@ -49,14 +49,16 @@ export default function Customers({ navigation }) {
     },
   ];
   const menuAction = { icon: "ellipsis-horizontal", label: "More actions", onPress: menu.open };
+  // In a split layout, a floating button would cover the customer page.
+  const headerActions = isSplit ? [addAction, menuAction] : [menuAction];
 
   return (
     <Screen
       title="Customers"
       scroll={false}
       width="full"
-      headerActions={canAdd ? [menuAction] : []}
-      floatingAction={canAdd ? addAction : undefined}
+      headerActions={canAdd ? headerActions : []}
+      floatingAction={canAdd && !isSplit ? addAction : undefined}
     >
       <CustomerListDetail selectedId={selectedId}>
         <CustomerPicker

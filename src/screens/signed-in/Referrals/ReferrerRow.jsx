@@ -39,7 +39,7 @@ export default function ReferrerRow({
       aria-label={labelParts.filter(Boolean).join(", ")}
       aria-selected={selected || undefined}
       onPress={() => onSelect(tally)}
-      style={[styles.referrerRow, selected && { backgroundColor: colors.pressed }, style]}
+      style={[styles.referrerRow, selected && { backgroundColor: colors.primaryContainer }, style]}
     >
       {isCustomer ? (
         <Avatar name={name} />

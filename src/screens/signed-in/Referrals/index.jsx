@@ -7,14 +7,18 @@ import { useAccount } from "../../../store/hooks/useAccount";
 import { useList } from "../../../store/hooks/useList";
 import CustomerListDetail from "../Customers/CustomerListDetail";
 import AnswerRow from "./AnswerRow";
-import { getAnswersQuery } from "./queries";
+import { getAnswersQuery, getTopReferrersQuery } from "./queries";
 import TopReferrers from "./TopReferrers";
 import { useReferralSelection } from "./useReferralSelection";
 
 export default function Referrals({ navigation }) {
   const { businessId, hasPermission } = useAccount();
   const answers = useList(getAnswersQuery(businessId));
-  const { selectedId, select, selectTally } = useReferralSelection();
+  const { select, selectTally, isSplit, ...selection } = useReferralSelection();
+  // A wide screen opens on the top referring customer instead of an empty pane.
+  const ranking = useList(isSplit ? getTopReferrersQuery(businessId, "recent") : null);
+  const topCustomerTally = ranking.rows.find(({ referrerCustomerId }) => referrerCustomerId);
+  const selectedId = selection.selectedId ?? topCustomerTally?.id;
   const canRecord = hasPermission("requestReviews");
   const recordAction = {
     label: "Record an answer",

@@ -5,7 +5,7 @@ import { useListSelection } from "../../../utils/useListSelection";
 /** `useListSelection` of a customer, plus `selectTally`, which lists the answers of a typed text. */
 export function useReferralSelection() {
   const navigation = useNavigation();
-  const { selectedId, select } = useListSelection("Customer", "customerId");
+  const { selectedId, select, isSplit } = useListSelection("Customer", "customerId");
   const selectTally = useCallback(
     ({ id, referrerCustomerId }) =>
       referrerCustomerId
@@ -13,5 +13,5 @@ export function useReferralSelection() {
         : navigation.push("ReferrerAnswers", { referrerKey: id }),
     [navigation, select],
   );
-  return { selectedId, select, selectTally };
+  return { selectedId, select, selectTally, isSplit };
 }
