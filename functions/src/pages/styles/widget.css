@@ -8,7 +8,9 @@ h1 {
   font-size: 1.125rem;
 }
 .reviews {
-  grid-template-columns: repeat(auto-fit, minmax(min(240px, 100%), 1fr));
+  grid-auto-columns: minmax(min(280px, 88%), 1fr);
+  grid-auto-flow: column;
+  overflow-x: auto;
 }
 .card {
   align-content: start;

@@ -19,7 +19,7 @@ export default function HideTextSheet({ review, onClose }) {
     <Sheet
       visible
       title={`Hide ${getFirstName(review.customerName)}’s text?`}
-      subtitle="The stars still count, and you can approve the text later."
+      subtitle="The stars still count. You can undo this."
       onClose={onClose}
       footer={<FormSubmitButton form={form} label="Hide text" />}
     >

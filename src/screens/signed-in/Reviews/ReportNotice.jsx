@@ -12,7 +12,7 @@ export default function ReportNotice({ review }) {
         tone="warning"
         icon="flag-outline"
         title={`Reported ${formatDay(review.reportedAt, timeZone)}: ${reasonText}`}
-        message="The review keeps counting until Sentby decides."
+        message="It still counts until Sentby decides."
       />
     );
   }

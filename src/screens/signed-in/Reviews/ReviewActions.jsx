@@ -5,9 +5,12 @@ import Button from "../../../components/primitives/Button";
 import ButtonRow from "../../../components/primitives/ButtonRow";
 import { useOperation } from "../../../store/hooks/useOperation";
 import { useDisclosure } from "../../../utils/useDisclosure";
+import { useLayout } from "../../../utils/useLayout";
 import HideTextSheet from "./HideTextSheet";
 import ReportSheet from "./ReportSheet";
 import ShareImageSheet from "./ShareImageSheet";
+
+const MIN_SINGLE_ROW_WIDTH = 360;
 
 /** The actions that apply to `review`. The screen says once why they are disabled. */
 export default function ReviewActions({ review }) {
@@ -15,6 +18,8 @@ export default function ReviewActions({ review }) {
   const hideSheet = useDisclosure();
   const reportSheet = useDisclosure();
   const shareSheet = useDisclosure();
+  const { width, isLargeText } = useLayout();
+  const isStacked = width < MIN_SINGLE_ROW_WIDTH || isLargeText;
   const { textStatus, reported } = review;
   const { blocker, isPending, error } = approveOperation;
   const hint = `Review from ${review.customerName}`;
@@ -30,42 +35,55 @@ export default function ReviewActions({ review }) {
     approveOperation.execute({ reviewId: review.id }, { successMessage });
   }
 
-  if (textStatus === "none" && reported) return null;
+  const mainButtons = [
+    (textStatus === "awaiting" || textStatus === "hidden") && (
+      <OperationButton
+        key="approve"
+        operation={approveOperation}
+        label="Approve text"
+        icon="checkmark"
+        variant={textStatus === "hidden" ? "tonal" : "primary"}
+        hint={hint}
+        onPress={approveText}
+      />
+    ),
+    textStatus === "approved" && (
+      <Button key="share" label="Share" icon="share-outline" onPress={shareSheet.open} />
+    ),
+  ].filter(Boolean);
+  const otherButtons = [
+    (textStatus === "awaiting" || textStatus === "approved") && (
+      <Button
+        key="hide"
+        {...secondaryProps}
+        label="Hide"
+        aria-label="Hide text"
+        onPress={hideSheet.open}
+      />
+    ),
+    !reported && (
+      <Button
+        key="report"
+        {...secondaryProps}
+        label="Report"
+        hideLabel={!isStacked && mainButtons.length > 0}
+        icon="flag-outline"
+        onPress={reportSheet.open}
+      />
+    ),
+  ].filter(Boolean);
+  const buttonRows = isStacked ? [mainButtons, otherButtons] : [[...mainButtons, ...otherButtons]];
+
   return (
     <>
       {error ? <OperationNotice operation={approveOperation} /> : null}
-      <ButtonRow>
-        {textStatus === "awaiting" || textStatus === "hidden" ? (
-          <OperationButton
-            operation={approveOperation}
-            label="Approve text"
-            icon="checkmark"
-            variant={textStatus === "hidden" ? "tonal" : "primary"}
-            hint={hint}
-            onPress={approveText}
-          />
-        ) : null}
-        {textStatus === "approved" ? (
-          <Button label="Share" icon="share-outline" onPress={shareSheet.open} />
-        ) : null}
-        {textStatus === "awaiting" || textStatus === "approved" ? (
-          <Button
-            {...secondaryProps}
-            label="Hide"
-            aria-label="Hide text"
-            onPress={hideSheet.open}
-          />
-        ) : null}
-        {reported ? null : (
-          <Button
-            {...secondaryProps}
-            label="Report"
-            hideLabel={textStatus !== "none"}
-            icon="flag-outline"
-            onPress={reportSheet.open}
-          />
-        )}
-      </ButtonRow>
+      {buttonRows.map((buttons, index) =>
+        buttons.length > 0 ? (
+          <ButtonRow key={index} equal={isStacked}>
+            {buttons}
+          </ButtonRow>
+        ) : null,
+      )}
       {hideSheet.isOpen ? <HideTextSheet review={review} onClose={hideSheet.close} /> : null}
       {reportSheet.isOpen ? <ReportSheet review={review} onClose={reportSheet.close} /> : null}
       {shareSheet.isOpen ? <ShareImageSheet review={review} onClose={shareSheet.close} /> : null}

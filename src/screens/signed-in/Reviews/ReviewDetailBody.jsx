@@ -1,4 +1,3 @@
-import { capitalizeText, formatDateTime } from "sentby-functions/contracts/formatting.js";
 import QueryBoundary from "../../../components/composites/QueryBoundary";
 import Card from "../../../components/primitives/Card";
 import Text from "../../../components/primitives/Text";
@@ -10,7 +9,7 @@ import ReplySection from "./ReplySection";
 import ReportNotice from "./ReportNotice";
 import ReviewActions from "./ReviewActions";
 import ReviewHeading from "./ReviewHeading";
-import { describeVisibility } from "./reviewLabels";
+import { describeVisibility, formatPostedAt } from "./reviewLabels";
 import ReviewOrigin from "./ReviewOrigin";
 
 const MISSING_STATE = {
@@ -27,10 +26,7 @@ export default function ReviewDetailBody({ reviewId }) {
       {(review) => (
         <>
           <Card>
-            <ReviewHeading
-              review={review}
-              timeText={capitalizeText(formatDateTime(review.createdAt, timeZone))}
-            />
+            <ReviewHeading review={review} timeText={formatPostedAt(review, timeZone)} />
             {review.text ? (
               <Text variant="lead" selectable>
                 {review.text}

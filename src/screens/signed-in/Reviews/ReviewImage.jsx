@@ -13,6 +13,7 @@ import Text from "../../../components/primitives/Text";
 import { styles } from "./styles";
 
 const MAX_TEXT_LENGTH = 320;
+const MAX_LARGE_TEXT_LENGTH = 90;
 
 /** The picture is for other people, so it does not follow this phone's text size. */
 function ImageText(textProps) {
@@ -25,7 +26,11 @@ export default function ReviewImage({ ref, review, business }) {
       <Gradient style={styles.image}>
         <Card style={styles.imageCard}>
           <Stars value={review.stars} size={26} />
-          <ImageText variant="lead" weight="medium" align="center">
+          <ImageText
+            variant={review.text.length > MAX_LARGE_TEXT_LENGTH ? "lead" : "title"}
+            weight="medium"
+            align="center"
+          >
             “{truncateText(review.text.replace(/\s+/g, " "), MAX_TEXT_LENGTH)}”
           </ImageText>
           <ImageText variant="label" tone="secondary" align="center">

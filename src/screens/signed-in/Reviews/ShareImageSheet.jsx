@@ -5,7 +5,7 @@ import OperationNotice from "../../../components/composites/OperationNotice";
 import Sheet from "../../../components/composites/Sheet";
 import { useServices } from "../../../services/ServicesContext";
 import { useAccount } from "../../../store/hooks/useAccount";
-import { useDeviceAction } from "./mutations";
+import { useDeviceAction } from "../../../store/hooks/useDeviceAction";
 import ReviewImage from "./ReviewImage";
 import { styles } from "./styles";
 

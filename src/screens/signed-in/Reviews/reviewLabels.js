@@ -1,3 +1,8 @@
+import {
+  capitalizeText,
+  formatDateTime,
+  formatDay,
+} from "sentby-functions/contracts/formatting.js";
 import { getFirstName } from "sentby-functions/contracts/names.js";
 import { HIDE_REASON_LABELS } from "sentby-functions/contracts/reviews.js";
 
@@ -5,13 +10,19 @@ const TEXT_STATUS_BADGES = {
   awaiting: { label: "Awaiting approval", tone: "warning" },
   approved: { label: "Published", tone: "success" },
   hidden: { label: "Text hidden", tone: "neutral" },
-  none: { label: "Stars only", tone: "primary" },
+  none: { label: "Stars only", tone: "neutral" },
 };
 const REPORTED_BADGE = { label: "Reported", tone: "error" };
 
 /** Returns the Badge props for the most important state of `review`. */
 export function getReviewBadge(review) {
   return review.reported ? REPORTED_BADGE : TEXT_STATUS_BADGES[review.textStatus];
+}
+
+/** "Today, 2:02 PM", "Yesterday" or "May 26, 2026" */
+export function formatPostedAt({ createdAt }, timeZone) {
+  const dayText = formatDay(createdAt, timeZone);
+  return capitalizeText(dayText === "today" ? formatDateTime(createdAt, timeZone) : dayText);
 }
 
 /** Says which parts of `review` the public page shows. */
