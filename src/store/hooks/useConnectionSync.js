@@ -2,7 +2,7 @@ import { onAuthStateChanged } from "firebase/auth";
 import { disableNetwork, enableNetwork } from "firebase/firestore";
 import { useEffect } from "react";
 import { AppState } from "react-native";
-import { useStore } from "react-redux";
+import { useSelector, useStore } from "react-redux";
 import { useServices } from "../../services/ServicesContext";
 import { updateConnection } from "../connectionSlice";
 import { discardProblemReport } from "../reportQueueThunks";
@@ -26,6 +26,7 @@ function applyAuthUser(store, authUser) {
 export function useConnectionSync() {
   const { firebase, network } = useServices();
   const store = useStore();
+  const hasNetwork = useSelector(({ connection }) => connection.hasNetwork);
 
   useEffect(
     () => onAuthStateChanged(firebase.auth, (authUser) => applyAuthUser(store, authUser)),
@@ -34,13 +35,19 @@ export function useConnectionSync() {
 
   useEffect(
     () =>
-      network.subscribe((hasNetwork) => {
-        store.dispatch(updateConnection({ hasNetwork }));
-        // Enabling the network also resets the SDK's reconnect backoff.
-        (hasNetwork ? enableNetwork : disableNetwork)(firebase.firestore);
-      }),
-    [firebase, network, store],
+      network.subscribe((isOnline) => store.dispatch(updateConnection({ hasNetwork: isOnline }))),
+    [network, store],
   );
+
+  // Enabling the network resets the SDK's reconnect backoff. It must follow a `disableNetwork`:
+  // on an open connection it starts a second stream and leaks the first.
+  useEffect(() => {
+    if (hasNetwork) return undefined;
+    disableNetwork(firebase.firestore);
+    return () => {
+      enableNetwork(firebase.firestore);
+    };
+  }, [firebase, hasNetwork]);
 
   useEffect(() => {
     let wasInBackground = false;

@@ -1,14 +1,15 @@
 import { useEffect } from "react";
-import { useDispatch, useSelector } from "react-redux";
+import { useSelector, useStore } from "react-redux";
 import { useServices } from "../../services/ServicesContext";
 import { selectCanRead } from "../connectionSlice";
 import { showSnackbar } from "../overlaySlice";
+import { selectCurrentRouteName } from "../routeHistorySlice";
 import { useAccount } from "./useAccount";
 
 /** Shows a notification that arrives while the app is open. */
 export function usePushMessages() {
   const { createPushService } = useServices();
-  const dispatch = useDispatch();
+  const store = useStore();
   const { userId } = useAccount();
   const canRead = useSelector(selectCanRead);
 
@@ -16,6 +17,10 @@ export function usePushMessages() {
     if (!userId || !canRead) return undefined;
     const pushService = createPushService(userId);
     pushService.register();
-    return pushService.onMessage(({ title }) => dispatch(showSnackbar(title)));
-  }, [createPushService, userId, canRead, dispatch]);
+    return pushService.onMessage(({ title }) => {
+      // The QR screen faces the customer, who must not see their own rating announced.
+      if (selectCurrentRouteName(store.getState()) !== "QrRequest")
+        store.dispatch(showSnackbar(title));
+    });
+  }, [createPushService, userId, canRead, store]);
 }

@@ -20,4 +20,9 @@ for (const name of Object.getOwnPropertyNames(Intl)) {
 // A cold worker of the Functions emulator takes several seconds to answer.
 configure({ asyncUtilTimeout: 30_000 });
 
+// The emulators push snapshots at any time, so updates outside `act` are expected here.
+beforeEach(() => {
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+});
+
 afterEach(() => backend.clock.reset());

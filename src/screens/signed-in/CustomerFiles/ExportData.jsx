@@ -19,7 +19,7 @@ function ExportRow({ request, icon, tone, title, subtitle }) {
       action={
         <OperationButton
           operation={request}
-          variant="tonal"
+          variant="text"
           label="Export"
           aria-label={`Export ${title.toLowerCase()}`}
           onPress={() => request.execute()}

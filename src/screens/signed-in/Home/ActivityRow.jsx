@@ -17,8 +17,8 @@ function describeReview({ customerName, stars, refId }) {
 function describeReferral({ customerName, referrerCustomerId, referrerName, referrerText }) {
   if (!referrerCustomerId) {
     return {
-      title: `${customerName} said who sent them`,
-      subtitle: referrerText && `“${referrerText}”`,
+      title: `${customerName} was referred`,
+      subtitle: referrerText && `Sent by “${referrerText}”`,
     };
   }
   return {
@@ -30,10 +30,10 @@ function describeReferral({ customerName, referrerCustomerId, referrerName, refe
 }
 
 function describeRedemption({ customerName, contentTitle, confirmedByName }) {
-  const confirmation = confirmedByName && `confirmed by ${getFirstName(confirmedByName)}`;
+  const confirmation = confirmedByName && `with ${getFirstName(confirmedByName)}`;
   return {
     title: `${customerName} used a deal`,
-    subtitle: [contentTitle, confirmation].filter(Boolean).join(" · "),
+    subtitle: [contentTitle, confirmation].filter(Boolean).join(", "),
   };
 }
 

@@ -21,7 +21,7 @@ function listMenuGroups({ summary, hasActiveSubscription }) {
       {
         routeName: "Redemptions",
         title: "Redemptions",
-        subtitle: "Confirm a deal or enter a code",
+        subtitle: "Confirm a deal",
         icon: "ticket-outline",
         tone: "success",
         badgeLabel: pendingRedemptionCount > 0 && `${pendingRedemptionCount} waiting`,
