@@ -38,6 +38,9 @@ export function createFixtures(backend) {
     return {
       businessId,
       owner,
+      services: backend.services,
+      addGroup,
+      createUser,
       getRecord,
       getBusiness: () => backend.getDocument(businessPath),
       getSummary: () => getRecord("totals", "summary"),

@@ -12,14 +12,18 @@ function createRateLimitRefusal(now, retryAt) {
   });
 }
 
+export function getRateLimitReference(services, limit, key) {
+  const id = createKeyedHash(services, "rateLimit", limit.name, key);
+  return services.firestore.collection("rateLimits").doc(id);
+}
+
 /**
  * Throws a `rate_limited` refusal if `key` has used up `limit` (`{ name, maxCount, windowMinutes }`)
  * in the current window. Otherwise returns a function that counts one use in the transaction.
  */
 export async function checkRateLimit(scope, limit, key) {
   const { services, transaction, now } = scope;
-  const id = createKeyedHash(services, "rateLimit", limit.name, key);
-  const reference = services.firestore.collection("rateLimits").doc(id);
+  const reference = getRateLimitReference(services, limit, key);
   const storedWindow = await getDocument(scope, reference);
   const { count, deleteAt } =
     storedWindow?.deleteAt > now
@@ -38,8 +42,8 @@ export async function consumeRateLimit(scope, limit, key) {
  * Returns the caller's IP address. A caller can prepend entries to X-Forwarded-For, so the address
  * is counted from the right, where each trusted proxy appends one.
  */
-export function getClientAddress({ settings }, request) {
+export function getClientAddress(request, trustedProxyCount) {
   const forwardedAddresses = request.headers["x-forwarded-for"]?.split(",") ?? [];
-  const index = Math.max(forwardedAddresses.length - settings.trustedProxyCount, 0);
+  const index = Math.max(forwardedAddresses.length - trustedProxyCount, 0);
   return forwardedAddresses[index]?.trim() ?? request.socket.remoteAddress ?? "unknown";
 }

@@ -18,7 +18,11 @@ import { deliverInvitation } from "./deliverInvitation.js";
 import { listInvitations, requireInvitation } from "./invitationRecords.js";
 import { requireNoDenial } from "./requireNoDenial.js";
 
-const BUSINESS_RATE_LIMIT = { name: "invitationsPerBusiness", maxCount: 30, windowMinutes: 60 };
+export const BUSINESS_RATE_LIMIT = {
+  name: "invitationsPerBusiness",
+  maxCount: 30,
+  windowMinutes: 60,
+};
 const CONTACT_RATE_LIMIT = { name: "invitationsPerContact", maxCount: 5, windowMinutes: 60 };
 
 async function requireNonMember(scope, contact) {
