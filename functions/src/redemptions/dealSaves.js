@@ -9,15 +9,19 @@ export async function hasSavedDeal(scope, { contentId, customerId }) {
   return (await queryDocuments(scope, query)).length > 0;
 }
 
-/** Does nothing if `customer` has already saved `deal`. */
-export async function storeDealSave(scope, deal, customer) {
-  const ids = { contentId: deal.id, customerId: customer.id };
-  if (await hasSavedDeal(scope, ids)) return;
+export function createDealSaveRecord(scope, deal, customer) {
   createRecord(scope, "dealSaves", {
-    ...ids,
+    contentId: deal.id,
     contentTitle: deal.title,
+    customerId: customer.id,
     customerName: customer.name,
     savedAt: scope.now,
   });
   updateRecord(scope, "customers", customer, { lastActivityAt: scope.now });
+}
+
+/** Does nothing if `customer` has already saved `deal`. */
+export async function storeDealSave(scope, deal, customer) {
+  if (await hasSavedDeal(scope, { contentId: deal.id, customerId: customer.id })) return;
+  createDealSaveRecord(scope, deal, customer);
 }

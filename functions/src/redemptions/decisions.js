@@ -34,18 +34,8 @@ async function requireFirstRedemption(scope, redemption, customer) {
   }
 }
 
-/** Every confirmation reads and writes the deal, so simultaneous ones run one after another. */
-export async function confirmRedemption(scope) {
-  const { input, membership, now } = scope;
-  const redemption = await requireRecord(scope, "redemptions", input.redemptionId);
-  requirePendingStatus(scope, redemption);
-  const [deal, customer] = await Promise.all([
-    findRecord(scope, "content", redemption.contentId),
-    resolveCustomer(scope, redemption.customerId),
-  ]);
-  await requireFirstRedemption(scope, redemption, customer);
-  requireRedeemableDeal(scope, deal);
-
+export function markRedemptionConfirmed(scope, redemption, { deal, customer }) {
+  const { membership, now } = scope;
   const details = { contentTitle: deal.title, confirmedByName: membership.displayName };
   updateRecord(scope, "content", deal, { redeemedCount: deal.redeemedCount + 1 });
   updateRecord(scope, "redemptions", redemption, {
@@ -55,6 +45,20 @@ export async function confirmRedemption(scope) {
     decidedAt: now,
   });
   recordActivity(scope, { kind: "redemption", refId: redemption.id, customer, ...details });
+}
+
+/** Every confirmation reads and writes the deal, so simultaneous ones run one after another. */
+export async function confirmRedemption(scope) {
+  const redemption = await requireRecord(scope, "redemptions", scope.input.redemptionId);
+  requirePendingStatus(scope, redemption);
+  const [deal, customer] = await Promise.all([
+    findRecord(scope, "content", redemption.contentId),
+    resolveCustomer(scope, redemption.customerId),
+  ]);
+  await requireFirstRedemption(scope, redemption, customer);
+  requireRedeemableDeal(scope, deal);
+
+  markRedemptionConfirmed(scope, redemption, { deal, customer });
 }
 
 /** `declineReason` is "member" or "deal_deleted". */

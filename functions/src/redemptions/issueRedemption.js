@@ -11,7 +11,7 @@ import {
   findNewestRedemptionByCode,
 } from "./redemptionQueries.js";
 
-function createRandomCode() {
+export function createRandomCode() {
   const pickCharacter = () => REDEMPTION_CODE_ALPHABET[randomInt(REDEMPTION_CODE_ALPHABET.length)];
   return Array.from({ length: REDEMPTION_CODE_LENGTH }, pickCharacter).join("");
 }
@@ -21,6 +21,23 @@ export async function createUnusedCode(scope, createCode = createRandomCode) {
   const code = createCode();
   const redemption = await findNewestRedemptionByCode(scope, code);
   return redemption?.status === "pending" ? createUnusedCode(scope, createCode) : code;
+}
+
+export function createRedemptionRecord(scope, { deal, customer, contactKeys, code }) {
+  return createRecord(scope, "redemptions", {
+    contentId: deal.id,
+    contentTitle: deal.title,
+    customerId: customer.id,
+    customerName: customer.name,
+    contactKeys,
+    code,
+    status: "pending",
+    confirmedBy: null,
+    confirmedByName: null,
+    declineReason: null,
+    decidedAt: null,
+    createdAt: scope.now,
+  });
 }
 
 /**
@@ -49,16 +66,6 @@ export async function issueRedemption(scope, { contentId, customer, contacts }) 
   }
 
   await storeDealSave(scope, deal, customer);
-  return createRecord(scope, "redemptions", {
-    ...holder,
-    contentTitle: deal.title,
-    customerName: customer.name,
-    code: await createUnusedCode(scope),
-    status: "pending",
-    confirmedBy: null,
-    confirmedByName: null,
-    declineReason: null,
-    decidedAt: null,
-    createdAt: scope.now,
-  });
+  const code = await createUnusedCode(scope);
+  return createRedemptionRecord(scope, { deal, customer, contactKeys, code });
 }

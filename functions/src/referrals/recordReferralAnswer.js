@@ -21,6 +21,28 @@ async function findUniqueReferrer(scope, lookupKey, customer) {
   return candidates.length === 1 ? candidates[0] : null;
 }
 
+/** Stores an answer and adds it to Home's updates. The caller counts it with `updateTallies`. */
+export function createAnswerRecord(scope, { customer, textFields, referrer, ...overrides }) {
+  const fields = { ...textFields, ...buildReferrerFields(textFields, referrer) };
+  const activity = recordActivity(scope, {
+    kind: "referral",
+    refId: customer.id,
+    customer,
+    ...getActivityDetails(fields),
+  });
+  return createRecord(scope, "referralAnswers", {
+    id: customer.id,
+    customerId: customer.id,
+    customerName: customer.name,
+    ...fields,
+    activityId: activity.id,
+    answeredAt: scope.now,
+    isRecent: true,
+    monthKey: getMonthKey(scope.now, scope.business.timeZone),
+    ...overrides,
+  });
+}
+
 /**
  * Stores who sent `customer` and returns the answer. Pass either the `referrer` customer or a
  * non-blank `referrerText`, which is linked if it is the full name, phone or email of exactly one
@@ -34,24 +56,7 @@ export async function recordReferralAnswer(scope, { customer, referrer, referrer
   const textFields = buildTextFields(scope, referrerText);
   const linkedReferrer =
     referrer ?? (await findUniqueReferrer(scope, textFields.lookupKey, customer));
-  const fields = { ...textFields, ...buildReferrerFields(textFields, linkedReferrer) };
-
-  const activity = recordActivity(scope, {
-    kind: "referral",
-    refId: customer.id,
-    customer,
-    ...getActivityDetails(fields),
-  });
-  const answer = createRecord(scope, "referralAnswers", {
-    id: customer.id,
-    customerId: customer.id,
-    customerName: customer.name,
-    ...fields,
-    activityId: activity.id,
-    answeredAt: scope.now,
-    isRecent: true,
-    monthKey: getMonthKey(scope.now, scope.business.timeZone),
-  });
+  const answer = createAnswerRecord(scope, { customer, textFields, referrer: linkedReferrer });
   await updateTallies(scope, { addedAnswers: [answer], referrer: linkedReferrer });
   return answer;
 }
