@@ -24,7 +24,7 @@ export function createDevServices({ projectId = DEV_PROJECT_ID, ...overrides } =
   return {
     settings: {
       pagesBaseUrl: `${FUNCTIONS_BASE_URL}/servePages`,
-      trustedProxyCount: 1,
+      pagesProxyCount: 1,
       maxCodesPerAddress: 100_000, // Every development call comes from 127.0.0.1.
       hashSecret: "development-hash-secret",
       billingWebhookSecret: "development-billing-webhook-secret",

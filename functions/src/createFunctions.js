@@ -10,6 +10,9 @@ import { notifyFollowers } from "./followers/notifyFollowers.js";
 import { createPagesApp } from "./pages/createPagesApp.js";
 import { runScheduledJobs } from "./runScheduledJobs.js";
 
+/** The app calls the functions directly, so only Google's front end precedes them. */
+const CALLABLE_PROXY_COUNT = 1;
+
 /**
  * Returns the deployed functions. `createServices` runs on the first invocation, because secrets
  * are not available while the Firebase CLI discovers the functions.
@@ -21,7 +24,7 @@ export function createFunctions(createServices) {
 
   function createCallable(handleCall, options = {}) {
     return onCall(options, ({ auth, data, rawRequest }) => {
-      const clientAddress = getClientAddress(getServices(), rawRequest);
+      const clientAddress = getClientAddress(rawRequest, CALLABLE_PROXY_COUNT);
       return handleCall(getServices(), { userId: auth?.uid, data, clientAddress });
     });
   }

@@ -30,6 +30,6 @@ describe("getClientAddress", () => {
   ])("ignores forged entries behind %i trusted proxies", (trustedProxyCount, expectedAddress) => {
     const request = { headers: { "x-forwarded-for": "192.0.2.1, 192.0.2.2, 192.0.2.3" } };
 
-    expect(getClientAddress({ settings: { trustedProxyCount } }, request)).toBe(expectedAddress);
+    expect(getClientAddress(request, trustedProxyCount)).toBe(expectedAddress);
   });
 });

@@ -71,7 +71,7 @@ export function createReferralLinkRouter(services) {
     const { token } = request.params;
     const page = await loadFriendPage(services, token);
     const { business } = page;
-    const clientAddress = getClientAddress(services, request);
+    const clientAddress = getClientAddress(request, services.settings.pagesProxyCount);
     try {
       await submitLead(services, { token, fields: request.body, clientAddress });
     } catch (error) {

@@ -76,7 +76,11 @@ export function createDealRouter(services) {
   router.post(DEAL_PATH, setTokenPageHeaders, loadDeal, async (request, response) => {
     try {
       const claim = parseClaim(response.locals, request.body);
-      await sendClaimCode(services, claim, getClientAddress(services, request));
+      await sendClaimCode(
+        services,
+        claim,
+        getClientAddress(request, services.settings.pagesProxyCount),
+      );
       renderPage(response, "dealVerification", buildVerificationPage(response.locals, claim));
     } catch (error) {
       renderRefusedForm(response, "dealForm", buildDealPage(response.locals), error);
@@ -87,7 +91,11 @@ export function createDealRouter(services) {
     const claim = parseClaim(response.locals, request.body);
     const page = buildVerificationPage(response.locals, claim);
     try {
-      await sendClaimCode(services, claim, getClientAddress(services, request));
+      await sendClaimCode(
+        services,
+        claim,
+        getClientAddress(request, services.settings.pagesProxyCount),
+      );
       renderPage(response, "dealVerification", { ...page, isResent: true });
     } catch (error) {
       renderRefusedForm(response, "dealVerification", page, error);

@@ -5,7 +5,7 @@ const secretSchema = z.string().min(32);
 const environmentSchema = z.object({
   PAGES_BASE_URL: z.url({ protocol: /^https$/ }),
   MAIL_FROM_ADDRESS: z.email(),
-  TRUSTED_PROXY_COUNT: z.coerce.number().int().min(1).default(1),
+  PAGES_PROXY_COUNT: z.coerce.number().int().min(1).default(1),
   MAX_CODES_PER_ADDRESS: z.coerce.number().int().min(1).default(20),
   SMS_GATEWAY_URL: z
     .url({ protocol: /^https$/ })
@@ -27,7 +27,7 @@ export function parseSettings(environment) {
   return {
     pagesBaseUrl: data.PAGES_BASE_URL.replace(/\/$/, ""),
     mailFromAddress: data.MAIL_FROM_ADDRESS,
-    trustedProxyCount: data.TRUSTED_PROXY_COUNT,
+    pagesProxyCount: data.PAGES_PROXY_COUNT,
     maxCodesPerAddress: data.MAX_CODES_PER_ADDRESS,
     smsGateway: data.SMS_GATEWAY_URL
       ? { url: data.SMS_GATEWAY_URL, token: data.SMS_GATEWAY_TOKEN }
