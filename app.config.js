@@ -1,5 +1,5 @@
 const APP_ID = "com.sentby.app";
-const CAMERA_PURPOSE = "Sentby uses the camera to scan a customer's deal code.";
+const CAMERA_PURPOSE = "Sentby uses the camera to scan a customer’s deal code.";
 
 const googleMapsApiKey = process.env.GOOGLE_MAPS_ANDROID_API_KEY;
 

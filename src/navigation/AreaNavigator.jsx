@@ -1,4 +1,5 @@
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
+import { ignoreStaleActions } from "./ignoreStaleActions";
 import { routes } from "./routes";
 import TabNavigator from "./TabNavigator";
 
@@ -11,7 +12,11 @@ export default function AreaNavigator({ area }) {
   const initialRouteName = hasTabs ? "Tabs" : stackRoutes.find((route) => route.isInitial).name;
 
   return (
-    <Stack.Navigator initialRouteName={initialRouteName} screenOptions={{ headerShown: false }}>
+    <Stack.Navigator
+      initialRouteName={initialRouteName}
+      screenOptions={{ headerShown: false }}
+      UNSTABLE_router={ignoreStaleActions}
+    >
       {hasTabs ? <Stack.Screen name="Tabs" component={TabNavigator} /> : null}
       {stackRoutes.map(({ name, component }) => (
         <Stack.Screen key={name} name={name} component={component} />

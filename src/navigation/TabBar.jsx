@@ -61,6 +61,7 @@ export default function TabBar({ state, descriptors, navigation, insets, isRail 
     <View
       role="tablist"
       aria-hidden={isOverlayOpen}
+      collapsable={false}
       onLayout={({ nativeEvent }) => reportHeight(isRail ? 0 : nativeEvent.layout.height)}
       style={style}
     >

@@ -9,7 +9,7 @@ import TabBar from "./TabBar";
 const TAB_NAMES = ["Home", "Reviews", "Referrals", "Posts", "More"];
 
 const Tab = createBottomTabNavigator();
-const tabRoutes = TAB_NAMES.flatMap((name) => routes.filter((route) => route.name === name));
+const tabRoutes = TAB_NAMES.map((name) => routes.find((route) => route.name === name));
 
 export default function TabNavigator() {
   const account = useAccount();

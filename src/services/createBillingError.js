@@ -1,7 +1,7 @@
 // The Subscription screen shows these messages.
 const MESSAGE_BY_REASON = {
-  billing_unreachable: "We couldn't reach billing. Your plan hasn't changed. Try again soon.",
-  billing_refused: "Billing declined the request. Your plan hasn't changed.",
+  billing_unreachable: "We couldn’t reach billing. Your plan hasn’t changed. Try again soon.",
+  billing_refused: "Billing declined the request. Your plan hasn’t changed.",
 };
 
 export function createBillingError(reason, cause) {

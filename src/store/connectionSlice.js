@@ -16,10 +16,19 @@ export const connectionSlice = createSlice({
 
 export const { updateConnection } = connectionSlice.actions;
 
+export function selectHasNetwork({ connection }) {
+  return connection.hasNetwork;
+}
+
 export function selectIsOnline({ connection }) {
   return connection.hasNetwork && connection.isServerReachable;
 }
 
 export function selectCanRead({ connection }) {
   return connection.hasNetwork && connection.isAuthenticated;
+}
+
+/** For one-time reads. Unlike listeners, they have to be repeated when the server answers again. */
+export function selectCanFetch(state) {
+  return selectCanRead(state) && state.connection.isServerReachable;
 }

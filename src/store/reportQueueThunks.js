@@ -38,9 +38,10 @@ export function discardProblemReport(reportId) {
 /** Sends `report` and removes it from the queue. The server stores each `reportId` once. */
 export function uploadProblemReport(report) {
   return async (dispatch, getState, services) => {
-    const screenshotBase64 = await services.files.readBase64(
-      getScreenshotFileName(report.reportId),
-    );
+    // An unreadable screenshot must not block this report and those behind it.
+    const screenshotBase64 = await services.files
+      .readBase64(getScreenshotFileName(report.reportId))
+      .catch(() => null);
     const submitReport = (input) => callOperation(services, "submitProblemReport", input);
     await submitReport({ ...report, screenshotBase64 }).catch((error) => {
       if (error.fieldName !== "screenshotBase64") throw error;

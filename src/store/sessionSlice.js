@@ -6,6 +6,7 @@ const initialState = {
   account: null,
   /** A route to open above Home when the chosen account's navigator mounts. */
   initialRouteName: null,
+  initialRouteParams: undefined,
 };
 
 export const sessionSlice = createSlice({
@@ -14,9 +15,12 @@ export const sessionSlice = createSlice({
   reducers: {
     /** The signed-in user changed. Other slices discard the previous user's data. */
     changeUser: (state, { payload: { userId } }) => ({ ...initialState, userId }),
-    selectAccount(state, { payload: { businessId, initialRouteName = null } }) {
+    selectAccount(state, { payload: { businessId, initialRouteName = null, initialRouteParams } }) {
+      // A call that creates or joins a business can finish after its user has signed out.
+      if (state.userId === null) return;
       state.account = { businessId };
       state.initialRouteName = initialRouteName;
+      state.initialRouteParams = initialRouteParams;
     },
     clearAccount(state) {
       state.account = null;

@@ -1,6 +1,6 @@
 import { formatCount } from "sentby-functions/contracts/formatting.js";
 
-const KM_PER_LATITUDE_DEGREE = 111.2;
+export const KM_PER_LATITUDE_DEGREE = 111.2;
 const MILE = { km: 1.609344, singular: "mile", plural: "miles" };
 const KILOMETER = { km: 1, singular: "km", plural: "km" };
 

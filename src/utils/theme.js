@@ -19,7 +19,7 @@ function createFont(weight, fontSize, lineHeight, letterSpacing = 0) {
   return { fontFamily: fontFamilies[weight], fontSize, lineHeight, letterSpacing };
 }
 
-export const typography = {
+const typography = {
   display: createFont("bold", 32, 38, -0.6),
   headline: createFont("bold", 28, 34, -0.5),
   title: createFont("bold", 22, 28, -0.3),
@@ -37,7 +37,7 @@ const sharedPalette = {
   gradientControl: "rgba(255, 255, 255, 0.16)",
   gradientPill: "rgba(16, 21, 42, 0.2)",
   gradientStar: "#FFD27A",
-  // Scanners need dark modules on a light ground in both themes.
+  // Scanners need dark modules on a light background in both themes.
   qrBackground: "#FFFFFF",
   qrForeground: "#1B2352",
   switchThumb: "#FFFFFF",
@@ -161,16 +161,13 @@ function createNavigationTheme(baseTheme, palette) {
   };
 }
 
-export const lightNavigationTheme = createNavigationTheme(DefaultTheme, lightPalette);
-export const darkNavigationTheme = createNavigationTheme(DarkTheme, darkPalette);
-
 export const lightTheme = {
   ...createTheme(MD3LightTheme, lightPalette),
-  navigation: lightNavigationTheme,
+  navigation: createNavigationTheme(DefaultTheme, lightPalette),
 };
 export const darkTheme = {
   ...createTheme(MD3DarkTheme, darkPalette),
-  navigation: darkNavigationTheme,
+  navigation: createNavigationTheme(DarkTheme, darkPalette),
 };
 
 /** Resolves "default", "secondary", "star" or a key of `theme.tones` to a foreground color. */

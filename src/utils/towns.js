@@ -64,7 +64,7 @@ export function searchTowns(towns, text, { countryCode, limit = DEFAULT_RESULT_L
   const words = splitWords(text);
   if (words.length === 0) return [];
   const query = parseQuery(words);
-  const isAbroad = (town) => Number(town.countryCode !== countryCode);
+  const getCountryRank = (town) => Number(town.countryCode !== countryCode);
 
   const matches = [];
   for (const entry of getSearchIndex(towns)) {
@@ -75,7 +75,7 @@ export function searchTowns(towns, text, { countryCode, limit = DEFAULT_RESULT_L
     .sort(
       (first, second) =>
         first.rank - second.rank ||
-        isAbroad(first.town) - isAbroad(second.town) ||
+        getCountryRank(first.town) - getCountryRank(second.town) ||
         second.town.population - first.town.population,
     )
     .slice(0, limit)

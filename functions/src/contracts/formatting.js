@@ -6,9 +6,14 @@ export function toDateTime(instant, timeZone) {
   return DateTime.fromMillis(Number(instant), { zone: timeZone, locale: "en-US" });
 }
 
+// Arithmetic in a named zone calls Intl many times, and on Hermes each call goes to the platform.
+function getUtcCalendarDay(instant, timeZone) {
+  const { year, month, day } = toDateTime(instant, timeZone);
+  return DateTime.utc(year, month, day);
+}
+
 function getDayOffset(instant, timeZone, now) {
-  const day = toDateTime(instant, timeZone).startOf("day");
-  return Math.round(day.diff(toDateTime(now, timeZone).startOf("day"), "days").days);
+  return getUtcCalendarDay(instant, timeZone).diff(getUtcCalendarDay(now, timeZone)).as("days");
 }
 
 /** "1 review", "1,200 reviews" */

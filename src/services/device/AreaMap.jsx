@@ -2,7 +2,8 @@ import { StyleSheet, View } from "react-native";
 import MapView, { Circle, Marker } from "react-native-maps";
 import { useTheme } from "react-native-paper";
 
-const KM_PER_LATITUDE_DEGREE = 111;
+import { KM_PER_LATITUDE_DEGREE } from "../../utils/distances";
+
 const DEFAULT_RADIUS_KM = 10;
 const PADDING_FACTOR = 1.25;
 const FILL_ALPHA_HEX = "26";

@@ -23,6 +23,7 @@ export default function DateTimePickerAndroid({
       mode,
       onValueChange: handleValueChange,
       onDismiss: handleDismiss,
+      onError: handleDismiss,
     });
     return () => {
       NativePicker.dismiss(mode);

@@ -26,7 +26,7 @@ function getAccountName(account, user, business) {
   return account.businessId ? (business?.name ?? "Switch account") : "Personal";
 }
 
-export const selectCurrentAccount = createSelector(
+const selectCurrentAccount = createSelector(
   [({ session }) => session, selectUser, selectBusiness, selectMembership],
   ({ userId, account }, user, business, membership) => ({
     userId,

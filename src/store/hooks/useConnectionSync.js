@@ -4,7 +4,7 @@ import { useEffect } from "react";
 import { AppState } from "react-native";
 import { useSelector, useStore } from "react-redux";
 import { useServices } from "../../services/ServicesContext";
-import { updateConnection } from "../connectionSlice";
+import { selectHasNetwork, updateConnection } from "../connectionSlice";
 import { discardProblemReport } from "../reportQueueThunks";
 import { changeUser } from "../sessionSlice";
 
@@ -26,7 +26,7 @@ function applyAuthUser(store, authUser) {
 export function useConnectionSync() {
   const { firebase, network } = useServices();
   const store = useStore();
-  const hasNetwork = useSelector(({ connection }) => connection.hasNetwork);
+  const hasNetwork = useSelector(selectHasNetwork);
 
   useEffect(
     () => onAuthStateChanged(firebase.auth, (authUser) => applyAuthUser(store, authUser)),
@@ -59,7 +59,7 @@ export function useConnectionSync() {
         wasInBackground = false;
         // Listeners can stall after the app was suspended, so the connection is reopened.
         disableNetwork(firebase.firestore);
-        if (store.getState().connection.hasNetwork) enableNetwork(firebase.firestore);
+        if (selectHasNetwork(store.getState())) enableNetwork(firebase.firestore);
       }
     });
     return () => subscription.remove();

@@ -2,7 +2,7 @@ import { onSnapshot } from "firebase/firestore";
 import { useCallback, useEffect, useEffectEvent, useState } from "react";
 import { useDispatch, useSelector } from "react-redux";
 import { DEFAULT_TIMEOUT_MS } from "sentby-functions/contracts/limits.js";
-import { selectCanRead } from "../connectionSlice";
+import { selectCanRead, selectHasNetwork } from "../connectionSlice";
 import { TIMEOUT_ERROR, UNEXPECTED_ERROR } from "../requestErrors";
 import { confirmSaved } from "../savedDataSlice";
 
@@ -13,6 +13,7 @@ import { confirmSaved } from "../savedDataSlice";
  */
 export function useListener({ key, rowLimit, buildTarget, onServerSnapshot }) {
   const dispatch = useDispatch();
+  const hasNetwork = useSelector(selectHasNetwork);
   const canRead = useSelector(selectCanRead);
   const [attemptNumber, setAttemptNumber] = useState(0);
   const [failure, setFailure] = useState(null);
@@ -23,7 +24,7 @@ export function useListener({ key, rowLimit, buildTarget, onServerSnapshot }) {
   });
 
   useEffect(() => {
-    if (!key || !canRead) return undefined;
+    if (!key || !hasNetwork) return undefined;
     let isInSync = false;
     const startTimer = () => setTimeout(setFailure, DEFAULT_TIMEOUT_MS, { key, ...TIMEOUT_ERROR });
     let timer = startTimer();
@@ -52,14 +53,17 @@ export function useListener({ key, rowLimit, buildTarget, onServerSnapshot }) {
     }
 
     const options = { includeMetadataChanges: true };
-    const unsubscribe = onSnapshot(getTarget(), options, handleSnapshot, handleError);
+    // The timeout also covers the wait for Auth, which a network that does not answer prolongs.
+    const unsubscribe = canRead
+      ? onSnapshot(getTarget(), options, handleSnapshot, handleError)
+      : null;
     return () => {
-      unsubscribe();
+      unsubscribe?.();
       clearTimeout(timer);
       endSync();
       setFailure(null);
     };
-  }, [key, rowLimit, canRead, attemptNumber, dispatch]);
+  }, [key, rowLimit, hasNetwork, canRead, attemptNumber, dispatch]);
 
   const retry = useCallback(() => setAttemptNumber((number) => number + 1), []);
   return { error: failure?.key === key ? failure : null, retry };

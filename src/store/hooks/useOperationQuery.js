@@ -3,7 +3,7 @@ import { useDispatch, useSelector } from "react-redux";
 import { operationContracts } from "sentby-functions/contracts/operationContracts.js";
 import { useServices } from "../../services/ServicesContext";
 import { callOperation } from "../callFunction";
-import { selectCanRead } from "../connectionSlice";
+import { selectCanFetch } from "../connectionSlice";
 import { getReadStatus } from "../getReadStatus";
 import { saveResult } from "../savedDataSlice";
 import { useAccount } from "./useAccount";
@@ -23,7 +23,7 @@ export function useOperationQuery(operationName, input) {
   const dispatch = useDispatch();
   const { businessId } = useAccount();
   const isOnline = useIsOnline();
-  const canRead = useSelector(selectCanRead);
+  const canFetch = useSelector(selectCanFetch);
   const [attemptNumber, setAttemptNumber] = useState(0);
   const [error, setError] = useState(null);
 
@@ -33,7 +33,7 @@ export function useOperationQuery(operationName, input) {
   const result = useSelector(({ savedData }) => savedData.results[resultKey]);
 
   useEffect(() => {
-    if (!inputJson || !canRead) return undefined;
+    if (!inputJson || !canFetch) return undefined;
     let isCurrent = true;
     callOperation(services, operationName, JSON.parse(inputJson)).then(
       (data) => isCurrent && dispatch(saveResult({ resultKey, data, savedAt: Date.now() })),
@@ -43,7 +43,7 @@ export function useOperationQuery(operationName, input) {
       isCurrent = false;
       setError(null);
     };
-  }, [services, dispatch, operationName, inputJson, resultKey, canRead, attemptNumber]);
+  }, [services, dispatch, operationName, inputJson, resultKey, canFetch, attemptNumber]);
 
   const retry = useCallback(() => setAttemptNumber((number) => number + 1), []);
   const status = getReadStatus({ hasData: result !== undefined, error, isOnline });

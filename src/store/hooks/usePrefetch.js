@@ -2,7 +2,7 @@ import { getDocsFromServer } from "firebase/firestore";
 import { useEffect, useEffectEvent } from "react";
 import { useDispatch, useSelector } from "react-redux";
 import { useServices } from "../../services/ServicesContext";
-import { selectCanRead } from "../connectionSlice";
+import { selectCanFetch } from "../connectionSlice";
 import { buildFirestoreQuery, getPageSize } from "../firestoreQueries";
 import { saveListSnapshot } from "../saveListSnapshot";
 
@@ -14,11 +14,11 @@ const PREFETCH_DELAY_MS = 1000;
 export function usePrefetch(getListQueries) {
   const { firestore } = useServices().firebase;
   const dispatch = useDispatch();
-  const canRead = useSelector(selectCanRead);
+  const canFetch = useSelector(selectCanFetch);
   const getCurrentListQueries = useEffectEvent(getListQueries);
 
   useEffect(() => {
-    if (!canRead) return undefined;
+    if (!canFetch) return undefined;
     let isCurrent = true;
 
     async function prefetchList(listQuery) {
@@ -35,5 +35,5 @@ export function usePrefetch(getListQueries) {
       isCurrent = false;
       clearTimeout(timer);
     };
-  }, [firestore, canRead, dispatch]);
+  }, [firestore, canFetch, dispatch]);
 }

@@ -9,10 +9,14 @@ import {
 // A field's value is milliseconds, except in "time" mode, where it is a wall-clock "HH:mm".
 const WALL_CLOCK_FORMAT = "HH:mm";
 
-/** Returns the value as a DateTime in `zone`, or the next full hour when there is no value. */
+/**
+ * Returns the value as a DateTime in `zone`, or the next full hour when there is no value. Its
+ * locale is fixed, because the phone's own may write "HH:mm" in digits that the server refuses.
+ */
 export function parseValue(value, mode, zone) {
-  if (!value) return DateTime.now().setZone(zone).plus({ hours: 1 }).startOf("hour");
-  if (mode === "time") return DateTime.fromFormat(value, WALL_CLOCK_FORMAT, { zone });
+  if (!value) return toDateTime(Date.now(), zone).plus({ hours: 1 }).startOf("hour");
+  if (mode === "time")
+    return DateTime.fromFormat(value, WALL_CLOCK_FORMAT, { zone, locale: "en-US" });
   return toDateTime(value, zone);
 }
 

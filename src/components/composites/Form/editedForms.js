@@ -3,7 +3,7 @@ import { useConfirm } from "../DialogHost/useConfirm";
 
 export const DISCARD_CONFIRMATION = {
   title: "Discard your changes?",
-  message: "What you entered hasn't been saved.",
+  message: "What you entered hasn’t been saved.",
   confirmLabel: "Discard",
   cancelLabel: "Keep editing",
   destructive: true,

@@ -2,13 +2,11 @@ import Stack from "../../primitives/Stack";
 import DiscardGuard from "./DiscardGuard";
 import { FormContext } from "./FormContext";
 
-export default function Form({ form, confirmDiscard = true, gap = "lg", style, children }) {
+export default function Form({ form, confirmDiscard = true, gap = "lg", children }) {
   return (
     <FormContext value={form}>
       {confirmDiscard ? <DiscardGuard form={form} /> : null}
-      <Stack gap={gap} style={style}>
-        {children}
-      </Stack>
+      <Stack gap={gap}>{children}</Stack>
     </FormContext>
   );
 }

@@ -12,22 +12,17 @@ import Stack from "../../primitives/Stack";
 import { useFormField } from "../Form/useFormField";
 
 export const SQUARE_IMAGE_DIMENSION = 512;
+const WIDE_IMAGE_DIMENSION = 1280;
 const SQUARE_SIZE = 72;
 
 /** The value is null, `{ uri }` for a stored image, or `{ uri, base64 }` for a newly picked one. */
-export default function FormImageField({
-  name,
-  label,
-  square = false,
-  maxDimension = square ? SQUARE_IMAGE_DIMENSION : 1280,
-  disabled = false,
-  ...fieldProps
-}) {
+export default function FormImageField({ name, label, square = false, ...fieldProps }) {
   const styles = useThemedStyles(createStyles);
   const { imagePicker } = useServices();
   const { value, onChange, error } = useFormField(name);
   const [isPicking, setIsPicking] = useState(false);
   const [pickError, setPickError] = useState(null);
+  const maxDimension = square ? SQUARE_IMAGE_DIMENSION : WIDE_IMAGE_DIMENSION;
   const noun = label.toLowerCase();
 
   async function pickImage() {
@@ -37,7 +32,7 @@ export default function FormImageField({
       const image = await imagePicker.pickImage({ maxDimension, isSquare: square });
       if (image) onChange(image);
     } catch {
-      setPickError("We couldn't open that picture. Try another one.");
+      setPickError("We couldn’t open that picture. Try another one.");
     }
     setIsPicking(false);
   }
@@ -61,7 +56,6 @@ export default function FormImageField({
             icon={square ? undefined : "image-outline"}
             label={value ? `Change ${noun}` : `Add ${noun}`}
             loading={isPicking}
-            disabled={disabled}
             onPress={pickImage}
           />
           {value ? (
@@ -69,7 +63,6 @@ export default function FormImageField({
               variant="danger"
               icon="trash-outline"
               label={`Remove ${noun}`}
-              disabled={disabled}
               onPress={() => onChange(null)}
             />
           ) : null}

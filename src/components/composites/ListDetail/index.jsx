@@ -17,7 +17,11 @@ export default function ListDetail({ detail, prompt = DEFAULT_PROMPT, children }
   return (
     <View style={styles.panes}>
       <View style={isSplit ? styles.listPane : styles.pane}>{children}</View>
-      {isSplit && detail ? <ScrollBody>{detail}</ScrollBody> : null}
+      {isSplit && detail ? (
+        <View style={styles.pane}>
+          <ScrollBody>{detail}</ScrollBody>
+        </View>
+      ) : null}
       {isSplit && !detail ? (
         <View style={[styles.pane, styles.prompt]}>
           <EmptyState bare {...prompt} />

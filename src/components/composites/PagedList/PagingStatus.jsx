@@ -8,15 +8,16 @@ import Text from "../../primitives/Text";
 export default function PagingStatus({ list }) {
   const isOnline = useIsOnline();
 
-  if (list.status === "error") {
+  // After a timeout the status stays "ready", but the next page loads only through a retry.
+  if (list.status === "error" || (list.error && list.hasMore && isOnline)) {
     const retryAction = { label: "Retry", onPress: () => list.retry() };
-    return <Notice tone="error" message="We couldn't update this list." action={retryAction} />;
+    return <Notice tone="error" message="We couldn’t update this list." action={retryAction} />;
   }
   if (!list.hasMore && !list.isLoadingMore) return null;
   if (!isOnline) {
     return (
       <Text variant="caption" tone="secondary" align="center">
-        More will load when you&apos;re back online.
+        More will load when you’re back online.
       </Text>
     );
   }

@@ -13,7 +13,7 @@ export default function QueryFallback({ query, skeleton, empty }) {
           icon="cloud-offline-outline"
           tone="warning"
           title="Not available offline"
-          message="This hasn't been saved to your device yet. It will load when you're back online."
+          message="This hasn’t been saved to your device yet. It will load when you’re back online."
         />
       );
     case "error":
@@ -21,7 +21,7 @@ export default function QueryFallback({ query, skeleton, empty }) {
         <EmptyState
           icon="alert-circle-outline"
           tone="error"
-          title="We couldn't load this"
+          title="We couldn’t load this"
           message={query.error?.message}
           action={{
             label: "Retry",

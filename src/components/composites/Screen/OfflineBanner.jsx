@@ -10,12 +10,12 @@ import { createStyles, getSideInsetStyle } from "./styles";
 import { useScreenInsets } from "./useScreenInsets";
 
 function getOfflineMessage(savedAt, timeZone) {
-  if (!savedAt) return "You're offline.";
+  if (!savedAt) return "You’re offline.";
   const isToday = formatDay(savedAt, timeZone) === "today";
   const savedTime = isToday
     ? `at ${formatTime(savedAt, timeZone)}`
     : formatDateTime(savedAt, timeZone);
-  return `You're offline. Showing what was saved ${savedTime}.`;
+  return `You’re offline. Showing what was saved ${savedTime}.`;
 }
 
 export default function OfflineBanner({ savedAt, maxWidth }) {

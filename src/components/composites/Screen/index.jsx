@@ -73,7 +73,8 @@ export default function Screen({
   return (
     <ScreenContext value={screenLayout}>
       <SavedAtContext value={registerSavedAt}>
-        <View aria-hidden={isOverlayOpen} style={styles.screen}>
+        {/* Without `collapsable`, a change of aria-hidden reattaches every native child view. */}
+        <View aria-hidden={isOverlayOpen} collapsable={false} style={styles.screen}>
           <StatusBar style="light" />
           {isGradient ? <Gradient style={StyleSheet.absoluteFill} /> : null}
           {isHero ? (

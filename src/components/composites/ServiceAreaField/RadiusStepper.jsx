@@ -5,7 +5,7 @@ import Stack from "../../primitives/Stack";
 import Text from "../../primitives/Text";
 import { getAdjacentRadii } from "./radiusSteps";
 
-export default function RadiusStepper({ radiusKm, countryCode, disabled, onChange }) {
+export default function RadiusStepper({ radiusKm, countryCode, onChange }) {
   const { smallerKm, largerKm } = getAdjacentRadii(radiusKm, countryCode);
   return (
     <Row gap="sm" padding="md">
@@ -21,14 +21,14 @@ export default function RadiusStepper({ radiusKm, countryCode, disabled, onChang
         variant="tonal"
         icon="remove"
         label="Smaller area"
-        disabled={disabled || !smallerKm}
+        disabled={!smallerKm}
         onPress={() => onChange(smallerKm)}
       />
       <IconButton
         variant="tonal"
         icon="add"
         label="Larger area"
-        disabled={disabled || !largerKm}
+        disabled={!largerKm}
         onPress={() => onChange(largerKm)}
       />
     </Row>

@@ -9,7 +9,7 @@ import { getDefaultRadiusKm } from "./radiusSteps";
 import RadiusStepper from "./RadiusStepper";
 
 /** Edits the form's `serviceArea`. A new town also sets `townName`, `timeZone` and `countryCode`. */
-export default function ServiceAreaField({ disabled = false }) {
+export default function ServiceAreaField() {
   const { form, value: area, onChange, error } = useFormField("serviceArea");
   const [townName, countryCode] = useWatch({
     control: form.control,
@@ -31,7 +31,6 @@ export default function ServiceAreaField({ disabled = false }) {
         valueLabel={area && centerName}
         explanation="We read your location once, to center your area."
         error={error}
-        disabled={disabled}
         onSelect={selectLocality}
       />
       {area ? (
@@ -45,7 +44,6 @@ export default function ServiceAreaField({ disabled = false }) {
           <RadiusStepper
             radiusKm={area.radiusKm}
             countryCode={countryCode}
-            disabled={disabled}
             onChange={(radiusKm) => onChange({ ...area, radiusKm })}
           />
         </Card>

@@ -9,6 +9,7 @@ import Row from "../../primitives/Row";
 import Stack from "../../primitives/Stack";
 import Text from "../../primitives/Text";
 import { createStyles } from "./styles";
+import { useFocusedFieldScroll } from "./useFocusedFieldScroll";
 import { useSheetDrag } from "./useSheetDrag";
 
 export default function SheetPanel({
@@ -23,6 +24,7 @@ export default function SheetPanel({
   const styles = useThemedStyles(createStyles);
   const insets = useSafeAreaInsets();
   const { dragGesture, dragStyle } = useSheetDrag({ isEnabled: !isDialog, onClose });
+  const scrollProps = useFocusedFieldScroll();
   useAnnouncement(title);
 
   return (
@@ -51,6 +53,7 @@ export default function SheetPanel({
         </View>
       </GestureDetector>
       <ScrollView
+        {...scrollProps}
         alwaysBounceVertical={false}
         keyboardShouldPersistTaps="handled"
         style={styles.scroll}

@@ -1,4 +1,5 @@
 import { StyleSheet } from "react-native";
+import { KeyboardStickyView } from "react-native-keyboard-controller";
 import { Portal, Snackbar } from "react-native-paper";
 import { useDispatch, useSelector } from "react-redux";
 import { hideSnackbar } from "../../../store/overlaySlice";
@@ -18,22 +19,25 @@ export default function SnackbarHost() {
   return (
     // A new portal mounts above every open sheet, and restarts the timer.
     <Portal key={snackbar.id}>
-      <Snackbar
-        visible
-        duration={VISIBLE_DURATION_MS}
-        onDismiss={() => dispatch(hideSnackbar())}
-        pointerEvents="none"
-        accessibilityLiveRegion="none"
-        wrapperStyle={styles.wrapper}
-        style={styles.snackbar}
-      >
-        {snackbar.message}
-      </Snackbar>
+      <KeyboardStickyView style={styles.layer}>
+        <Snackbar
+          visible
+          duration={VISIBLE_DURATION_MS}
+          onDismiss={() => dispatch(hideSnackbar())}
+          pointerEvents="none"
+          accessibilityLiveRegion="none"
+          wrapperStyle={styles.wrapper}
+          style={styles.snackbar}
+        >
+          {snackbar.message}
+        </Snackbar>
+      </KeyboardStickyView>
     </Portal>
   );
 }
 
 const styles = StyleSheet.create({
+  layer: { ...StyleSheet.absoluteFill, pointerEvents: "box-none" },
   wrapper: { bottom: BOTTOM_OFFSET, maxWidth: sizes.dialogWidth, alignSelf: "center" },
   snackbar: { borderRadius: radius.control },
 });

@@ -10,7 +10,6 @@ export default function Chip({
   icon,
   selected = false,
   role = "button",
-  disabled = false,
   ...touchableProps
 }) {
   const styles = useThemedStyles(createStyles);
@@ -23,11 +22,10 @@ export default function Chip({
       aria-label={count ? `${label}, ${count}` : label}
       aria-checked={isCheckable ? selected : undefined}
       aria-selected={role === "tab" ? selected : undefined}
-      disabled={disabled}
       style={styles.target}
       {...touchableProps}
     >
-      <View style={[styles.chip, selected && styles.selectedChip, disabled && styles.disabledChip]}>
+      <View style={[styles.chip, selected && styles.selectedChip]}>
         {icon ? <Icon name={icon} size={16} color={labelStyle.color} /> : null}
         <Text variant="label" style={labelStyle}>
           {label}
@@ -59,7 +57,6 @@ function createStyles({ colors, radius, sizes, spacing }) {
       backgroundColor: colors.surface,
     },
     selectedChip: { borderColor: colors.primary, backgroundColor: colors.primary },
-    disabledChip: { opacity: 0.55 },
     label: { flexShrink: 1, color: colors.textSecondary },
     selectedLabel: { flexShrink: 1, color: colors.onPrimary },
   };

@@ -1,5 +1,5 @@
 import { Divider as PaperDivider } from "react-native-paper";
 
-export default function Divider({ inset = false, style }) {
-  return <PaperDivider bold horizontalInset={inset} style={style} />;
+export default function Divider({ inset = false }) {
+  return <PaperDivider bold horizontalInset={inset} />;
 }

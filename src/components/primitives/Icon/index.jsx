@@ -2,18 +2,10 @@ import Ionicons from "@expo/vector-icons/Ionicons";
 import { getToneColor } from "../../../utils/theme";
 import { useAppTheme } from "../../../utils/useAppTheme";
 
-/** Decorative unless it has a `label`. */
-export default function Icon({ name, size = 20, tone = "default", color, label, style }) {
+/** Decorative: the control or text beside it carries the label. */
+export default function Icon({ name, size = 20, tone = "default", color }) {
   const theme = useAppTheme();
   return (
-    <Ionicons
-      name={name}
-      size={size}
-      color={color ?? getToneColor(theme, tone)}
-      role={label ? "img" : undefined}
-      aria-label={label}
-      aria-hidden={!label}
-      style={style}
-    />
+    <Ionicons name={name} size={size} color={color ?? getToneColor(theme, tone)} aria-hidden />
   );
 }

@@ -7,7 +7,7 @@ import { useAppTheme } from "../../../utils/useAppTheme";
 const BAR_HEIGHT = 8;
 
 /** `progress` runs from 0 to 1. Decorative unless it has a `label`. */
-export default function ProgressBar({ progress, tone = "primary", color, label, style }) {
+export default function ProgressBar({ progress, tone = "primary", label, style }) {
   const theme = useAppTheme();
   const percent = Math.min(Math.max(progress || 0, 0), 1) * 100;
   const animatedPercent = useSharedValue(0);
@@ -20,7 +20,7 @@ export default function ProgressBar({ progress, tone = "primary", color, label, 
   const barStyle = { height: BAR_HEIGHT, borderRadius: BAR_HEIGHT / 2 };
   const fillStyle = {
     minWidth: percent > 0 ? BAR_HEIGHT : 0,
-    backgroundColor: color ?? getToneColor(theme, tone),
+    backgroundColor: getToneColor(theme, tone),
   };
   return (
     <View

@@ -1,9 +1,14 @@
-import { ActivityIndicator } from "react-native";
+import { ActivityIndicator, View } from "react-native";
 import { useAppTheme } from "../../../utils/useAppTheme";
 
-export default function Spinner({ label = "Loading", color, ...indicatorProps }) {
+/** The native ActivityIndicator ignores `aria-` props, so a View carries them. */
+export default function Spinner({ label = "Loading", color, size, ...viewProps }) {
   const { colors } = useAppTheme();
   return (
-    <ActivityIndicator aria-label={label} color={color ?? colors.primary} {...indicatorProps} />
+    <View accessible role="progressbar" aria-label={label} {...viewProps}>
+      <View aria-hidden>
+        <ActivityIndicator color={color ?? colors.primary} size={size} />
+      </View>
+    </View>
   );
 }
