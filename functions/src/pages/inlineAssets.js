@@ -6,7 +6,8 @@ function loadInlineAsset(...paths) {
   const content = paths
     .map((path) => readFileSync(new URL(path, import.meta.url), "utf8"))
     .join("")
-    .replace(/^\s+|\r/gm, ""); // HTML parsers drop CR, which would change the hash.
+    .replace(/^\s+|\r/gm, "") // HTML parsers drop CR, which would change the hash.
+    .replace(/(?<=[{;}])\n/g, "");
   const hash = createHash("sha256").update(content).digest("base64");
   return { content, policySource: `'sha256-${hash}'` };
 }

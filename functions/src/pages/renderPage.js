@@ -35,6 +35,8 @@ export function renderPage(response, templateName, { status = 200, ...data }) {
     getAvatarTone,
     getIconMarkup,
     getInitials,
+    // The icon partial adds to this set, and the layout defines each icon in it once.
+    usedIconNames: new Set(),
     templateName,
     ...data,
   });
