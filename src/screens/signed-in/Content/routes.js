@@ -16,7 +16,7 @@ export const contentRoutes = [
         account.hasPermission("publish") ? summary.heldContentCount : 0,
     },
     getPrefetchQueries: ({ businessId }) =>
-      ["scheduled", "live", "ended"].map((status) => getContentQuery(businessId, status)),
+      ["scheduled", "live"].map((status) => getContentQuery(businessId, status)),
     help: {
       title: "Deals, posts, tips and events",
       steps: [

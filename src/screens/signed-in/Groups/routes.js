@@ -1,13 +1,11 @@
 import Groups from ".";
 import FindGroups from "./FindGroups";
-import { getGroupMembershipsQuery } from "./queries";
 
 export const groupRoutes = [
   {
     name: "Groups",
     component: Groups,
     areas: ["business"],
-    getPrefetchQueries: ({ businessId }) => [getGroupMembershipsQuery(businessId)],
     help: {
       title: "Chambers and business groups",
       steps: [

@@ -1,10 +1,6 @@
 import { getPendingRequestsQuery } from "../Requests/queries";
 import Reviews from "./index";
-import {
-  getAwaitingReviewsQuery,
-  getPublishedReviewsQuery,
-  getReportedReviewsQuery,
-} from "./queries";
+import { getAwaitingReviewsQuery, getPublishedReviewsQuery } from "./queries";
 import ReviewDetail from "./ReviewDetail";
 
 export const reviewRoutes = [
@@ -22,7 +18,6 @@ export const reviewRoutes = [
       getAwaitingReviewsQuery(businessId),
       getPublishedReviewsQuery(businessId),
       getPendingRequestsQuery(businessId),
-      getReportedReviewsQuery(businessId),
     ],
     help: {
       title: "Approving reviews",
