@@ -77,6 +77,18 @@ test("the review form and the thank-you page show markup in names as text", asyn
   expect([formMarkCount, await page.locator("mark").count()]).toEqual([0, 0]);
 });
 
+test("draws an average of 4.5 as four and a half stars", async () => {
+  const { businessId, addReview } = await backend.createEmptyBusinessFixture();
+  await addReview({ stars: 4 });
+  await addReview({ stars: 5, customerName: "Sam Whitlock" });
+
+  const page = await openPage(backend.getPageUrl(`/b/${businessId}`));
+
+  const stars = page.getByRole("img", { name: "4.5 out of 5 stars" });
+  expect(await stars.locator(":scope > use:not(.empty)").count()).toBe(4);
+  expect(await stars.locator("svg").getAttribute("width")).toBe("12");
+});
+
 describe("a business's own website", () => {
   let server;
 

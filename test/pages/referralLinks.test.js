@@ -44,7 +44,7 @@ describe("creating the link", () => {
     await page.getByRole("link", { name: "See what they’ll see" }).click();
     await page.getByRole("heading", { name: "Alex recommends Cedar Plumbing" }).waitFor();
     await page.getByLabel("Your full name").fill("Nina Brooks");
-    await page.getByLabel("Phone number or email").fill("(503) 555-0171");
+    await page.getByLabel("Email or phone number").fill("(503) 555-0171");
     await page.getByRole("button", { name: "Ask to be contacted" }).click();
 
     await page.getByRole("heading", { name: "Request sent" }).waitFor();

@@ -38,6 +38,7 @@ export function renderRequestText({ business, customer, url }) {
 export function buildRequestEmailContent({ business, customer, url, optOutUrl }) {
   return {
     heading: `How did ${business.name} do?`,
+    senderName: business.name,
     logoUrl: business.logoUrl,
     paragraphs: [renderRequestMessage({ business, customer })],
     action: { label: "Leave a review", url },

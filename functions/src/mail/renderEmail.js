@@ -9,9 +9,14 @@ function formatLink(link) {
 
 /**
  * Returns the `{ html, text }` parts of a message. `action` and `footerLink` are `{ label, url }`.
- * Every value is plain text.
+ * `senderName` heads the HTML part. Every value is plain text.
  */
-export function renderEmail({ paragraphs = [], footerLines = [], ...content }) {
+export function renderEmail({
+  senderName = "Sentby",
+  paragraphs = [],
+  footerLines = [],
+  ...content
+}) {
   const textBlocks = [
     content.heading,
     ...paragraphs,
@@ -21,7 +26,7 @@ export function renderEmail({ paragraphs = [], footerLines = [], ...content }) {
     formatLink(content.footerLink),
   ];
   return {
-    html: eta.render("email", { ...content, paragraphs, footerLines }),
+    html: eta.render("email", { ...content, senderName, paragraphs, footerLines }),
     text: textBlocks.filter(Boolean).join("\n\n"),
   };
 }

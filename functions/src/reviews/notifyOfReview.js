@@ -44,6 +44,7 @@ function sendEmail({ services, business }, review, user) {
     to: user.email,
     subject: `New ${review.stars}-star review for ${business.name}`,
     ...renderEmail({
+      senderName: business.name,
       logoUrl: business.logoUrl,
       heading: `${review.customerName} left a ${review.stars}-star review`,
       paragraphs: [review.text && `“${review.text}”`, describeNextStep(review)].filter(Boolean),

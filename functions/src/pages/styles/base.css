@@ -48,7 +48,11 @@ body {
   background: var(--background);
   color: var(--text);
   font:
-    1rem/1.4 system-ui,
+    1rem/1.4 -apple-system,
+    BlinkMacSystemFont,
+    "Segoe UI",
+    Roboto,
+    Inter,
     sans-serif;
   overflow-wrap: anywhere;
 }

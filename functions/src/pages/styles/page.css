@@ -95,6 +95,7 @@ form {
   display: block;
   width: 100%;
   border-radius: 12px;
+  background: var(--border);
   aspect-ratio: 16 / 9;
   object-fit: cover;
 }
