@@ -43,7 +43,10 @@ async function captureScene({ scene, page, backend, variantName, imagePath }) {
   // A pointer that rests on a control would show a hover style, which a phone never does.
   await page.mouse.move(0, 0);
   await waitForAnimations(page);
-  await page.screenshot({ path: imagePath, fullPage: Boolean(scene.isWebPage) });
+  await page.screenshot({
+    path: imagePath,
+    fullPage: Boolean(scene.isWebPage) && !scene.isViewportOnly,
+  });
 
   const [publishedVariantName] = scene.variants ?? DEFAULT_VARIANT_NAMES;
   if (scene.isPublished && variantName === publishedVariantName) {
@@ -77,6 +80,7 @@ export async function captureVariant({ browser, backend, scenes, variantName }) 
     try {
       page = await (scene.isWebPage ? openPage(browser, variant, pageErrors) : getPreviewPage());
       await captureScene({ scene, page, backend, variantName, imagePath });
+      if (scene.isErrorExpected) pageErrors.clear();
       imagePaths.push(imagePath);
       console.log(path.relative(ROOT_DIRECTORY, imagePath));
       if (pageErrors.size > 0) failures.push(`${variantName}/${scene.name}`);

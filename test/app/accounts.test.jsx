@@ -1,16 +1,9 @@
-import { fireEvent, screen, userEvent, waitFor } from "@testing-library/react-native";
+import { screen, userEvent, waitFor } from "@testing-library/react-native";
 import { createPermissions } from "sentby-functions/contracts/access.js";
 import { backend } from "../support/app/backend";
+import { fillField, pressButton, waitForRoute } from "../support/app/interactions";
 import { renderApp } from "../support/app/renderApp";
 import { createWrongCode, extractCode } from "../support/oneTimeCodes";
-
-async function pressButton(name) {
-  await userEvent.press(await screen.findByRole("button", { name }));
-}
-
-async function fillField(label, text) {
-  fireEvent.changeText(await screen.findByLabelText(label), text);
-}
 
 async function readInboxCode(address) {
   await screen.findByLabelText("Six-digit code");
@@ -22,10 +15,6 @@ async function requestSignInCode(email) {
   await fillField("Email or mobile number", email);
   await pressButton("Send code");
   return readInboxCode(email);
-}
-
-function waitForRoute(app, routeName) {
-  return waitFor(() => expect(app.getRouteName()).toBe(routeName));
 }
 
 describe("sign-in", () => {
@@ -98,6 +87,18 @@ describe("accounts", () => {
 
     await waitForRoute(app, "Home");
     expect(screen.getByLabelText("Switch account, Cedar Plumbing")).toBeOnTheScreen();
+  });
+
+  test("removes an invitation once declining it is confirmed", async () => {
+    const { owner } = await backend.createEmptyBusinessFixture();
+    const invitee = await backend.createUser();
+    await owner.inviteMember({ contact: invitee.contact, permissions: createPermissions([]) });
+    await renderApp({ client: invitee });
+
+    await pressButton("Decline invitation from Cedar Plumbing");
+    await pressButton("Decline");
+
+    expect(await screen.findByText("Set up your business")).toBeOnTheScreen();
   });
 
   test("keeps an edited form when the user cancels an account switch", async () => {

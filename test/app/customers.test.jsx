@@ -1,11 +1,9 @@
-import { fireEvent, screen, userEvent, waitFor } from "@testing-library/react-native";
+import { screen, waitFor } from "@testing-library/react-native";
 import { backend } from "../support/app/backend";
+import { fillField, pressButton } from "../support/app/interactions";
 import { renderApp, TABLET_WINDOW } from "../support/app/renderApp";
 
 const findButton = (name) => screen.findByRole("button", { name });
-const pressButton = async (name) => userEvent.press(await findButton(name));
-const enterText = async (label, text) =>
-  fireEvent.changeText(await screen.findByLabelText(label), text);
 
 /** Ben Carter is on file, and Joe Lindqvist answered `referrerText`, if given. */
 async function createFixture(referrerText) {
@@ -48,7 +46,7 @@ test("records an answer given aloud", async () => {
 
   await pressButton("Record an answer");
   await pressButton(/Joe Lindqvist/);
-  await enterText("A name or a place", "Farmers market");
+  await fillField("A name or a place", "Farmers market");
   await pressButton("Save “Farmers market” as the answer");
 
   expect(await findButton(/^Farmers market, 1 referral/)).toBeOnTheScreen();
@@ -69,6 +67,18 @@ test("thanks a referrer by text from the user's phone and clears the mark", asyn
       body: expect.stringContaining("recommending Cedar Plumbing"),
     },
   ]);
+});
+
+test("saves no thank-you note when the device has no composer", async () => {
+  const { owner, listRecords } = await createFixture("Ben Carter");
+  const { services } = await renderApp({ client: owner, route: "Referrals" });
+  services.composers.setOutcome("unavailable");
+
+  await pressButton("Thank Ben");
+  await pressButton("Text it");
+
+  expect(await screen.findByText("This device isn’t set up to send texts.")).toBeOnTheScreen();
+  expect(await listRecords("thankYouNotes")).toEqual([]);
 });
 
 test("shows a referrer's page beside the full ranking on a tablet", async () => {
@@ -95,7 +105,7 @@ test("finds a customer by the starts of two words in any order", async () => {
   await renderApp({ client: owner, route: "Customers" });
   await screen.findByText("Joe Lindqvist");
 
-  await enterText("Name, phone or email", "CÁR be");
+  await fillField("Name, phone or email", "CÁR be");
 
   await screen.findByText("Matches");
   expect(screen.getByText("Ben Carter")).toBeOnTheScreen();
@@ -108,7 +118,7 @@ test("searches the saved customers offline and says so", async () => {
   await screen.findByText("Joe Lindqvist");
   await app.setOnline(false);
 
-  await enterText("Name, phone or email", "(503) 555");
+  await fillField("Name, phone or email", "(503) 555");
 
   expect(await screen.findByText(/only the 2 customers saved on this phone/)).toBeOnTheScreen();
   expect(screen.getByText("Ben Carter")).toBeOnTheScreen();
@@ -118,8 +128,8 @@ describe("a contact that is already on file", () => {
   async function submitKnownPhone() {
     const fixture = await createFixture();
     await renderApp({ client: fixture.owner, route: "CustomerForm" });
-    await enterText("Name", "Lena Carter");
-    await enterText(/^Mobile number/, "503.555.0131");
+    await fillField("Name", "Lena Carter");
+    await fillField(/^Mobile number/, "503.555.0131");
     await pressButton("Add customer");
     return fixture;
   }
@@ -140,6 +150,27 @@ describe("a contact that is already on file", () => {
 
     expect(await screen.findByText("People Lena sent")).toBeOnTheScreen();
   });
+});
+
+test("saves an edited customer", async () => {
+  const { owner, ben } = await createFixture();
+  await renderApp({ client: owner, route: "Customer", params: { customerId: ben.id } });
+
+  await pressButton("More actions for Ben Carter");
+  await pressButton("Edit details");
+  await fillField("Email", " Ben@Example.com ");
+  await pressButton("Save changes");
+
+  expect(await findButton("Email ben@example.com")).toBeOnTheScreen();
+});
+
+test("opens the dialer from the phone number", async () => {
+  const { owner, ben } = await createFixture();
+  const app = await renderApp({ client: owner, route: "Customer", params: { customerId: ben.id } });
+
+  await pressButton("Call (503) 555-0131");
+
+  expect(app.services.links.calls).toEqual([{ type: "url", url: "tel:+15035550131" }]);
 });
 
 test("merges a duplicate into the open customer", async () => {

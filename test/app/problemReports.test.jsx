@@ -2,6 +2,7 @@ import { act, screen, userEvent, waitFor } from "@testing-library/react-native";
 import { signInWithCustomToken } from "firebase/auth";
 import { saveDocument } from "../../src/store/savedDataSlice";
 import { backend } from "../support/app/backend";
+import { pressButton } from "../support/app/interactions";
 import {
   listProblemReports,
   sendProblemReport,
@@ -91,4 +92,14 @@ test("sends a report from the crash screen", async () => {
 
   await waitForEmptyQueue(app);
   expect(await listProblemReports(owner)).toMatchObject([{ text: "It crashed on Home." }]);
+});
+
+test("shows a snackbar when no mail app can open the support address", async () => {
+  const { services } = await renderApp();
+  services.links.setError(new Error("No app handles mailto:"));
+  await pressButton("Help");
+
+  await pressButton(services.config.supportEmail);
+
+  expect(await screen.findByText("This device can’t send emails.")).toBeOnTheScreen();
 });

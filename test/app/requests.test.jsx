@@ -1,5 +1,6 @@
 import { screen, userEvent, waitFor } from "@testing-library/react-native";
 import { backend } from "../support/app/backend";
+import { fillField } from "../support/app/interactions";
 import { renderApp } from "../support/app/renderApp";
 import { addFailedRequest, findTimeZoneAtHour } from "../support/requests";
 
@@ -68,6 +69,30 @@ test("explains the contacts permission, then starts a customer from the picked c
 
   expect(await screen.findByLabelText("Name")).toHaveDisplayValue("Tessa Whitfield");
   expect(screen.getByLabelText("Mobile number")).toHaveDisplayValue("(503) 555-0188");
+});
+
+test("returns from a new customer's form to send buttons that no snackbar covers", async () => {
+  const { owner } = await backend.createEmptyBusinessFixture();
+  await renderApp({ client: owner, route: "RequestReview" });
+
+  await press("button", "New customer");
+  await fillField("Name", "Ben Carter");
+  await press("button", "Add customer");
+
+  await screen.findByText("Ask Ben");
+  expect(screen.queryByText("Customer added")).toBeNull();
+});
+
+test("enables Text once a missing number is added from the panel", async () => {
+  const { owner, addCustomer } = await backend.createEmptyBusinessFixture();
+  const customer = await addCustomer({ name: "Omar Haddad", email: "omar@example.com" });
+  await renderAskPanel({ owner, customer });
+
+  await press("button", "Add mobile number");
+  await fillField(/^Mobile number/, "503 555 0177");
+  await press("button", "Save changes");
+
+  await waitFor(() => expect(screen.getByRole("button", { name: "Text" })).toBeEnabled());
 });
 
 test("offers manual entry when contacts access is denied", async () => {

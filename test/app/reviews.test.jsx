@@ -160,3 +160,12 @@ test("shares the widget's embed code", async () => {
     { type: "text", text: expect.stringContaining(`<iframe src="${widgetUrl}"`) },
   ]);
 });
+
+test("offers no review request to a member without the permission", async () => {
+  const { addMember } = await backend.createEmptyBusinessFixture();
+
+  await renderApp({ client: await addMember(), route: "Reviews" });
+
+  await screen.findByText("Nothing to approve");
+  expect(screen.queryByRole("button", { name: "Request a review" })).toBeNull();
+});

@@ -1,5 +1,6 @@
 import { normalizeContact } from "sentby-functions/contracts/contacts.js";
-import { getPublicName } from "sentby-functions/contracts/names.js";
+import { ERASED_CUSTOMER_NAME } from "sentby-functions/contracts/customers.js";
+import { getFirstName, getPublicName } from "sentby-functions/contracts/names.js";
 
 test.each([
   "503-555-0142",
@@ -42,4 +43,8 @@ test.each([
   ["Seán (O’Neil)", "Seán O."],
 ])("shows %j publicly as %j", (name, expectedName) => {
   expect(getPublicName(name)).toBe(expectedName);
+});
+
+test("does not shorten the name of an erased customer to a first name", () => {
+  expect(getFirstName(ERASED_CUSTOMER_NAME)).toBe(ERASED_CUSTOMER_NAME);
 });

@@ -1,3 +1,5 @@
+import { ERASED_CUSTOMER_NAME } from "./customers.js";
+
 function splitWords(name) {
   return (name ?? "").split(/\s+/).filter(Boolean);
 }
@@ -7,6 +9,7 @@ function getInitial(word) {
 }
 
 export function getFirstName(name) {
+  if (name === ERASED_CUSTOMER_NAME) return name;
   return splitWords(name)[0] ?? "";
 }
 

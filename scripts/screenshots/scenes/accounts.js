@@ -2,13 +2,10 @@ import { randomInt } from "node:crypto";
 import { createPermissions } from "sentby-functions/contracts/access.js";
 import { FUNCTIONS_BASE_URL } from "../../../dev/backend/addresses.js";
 import { BUSINESS_INPUT } from "../../../test/support/fixtures.js";
-
-const PHONE_ONLY = ["phone-light"];
+import { PHONE_ONLY, pressButton } from "../sceneHelpers.js";
 
 // Limits on codes and invitations follow a contact, so each run uses new ones.
 const createEmail = () => `rosa.vidal${randomInt(100_000)}@example.com`;
-
-const pressButton = (page, name) => page.getByRole("button", { name, exact: true }).click();
 
 async function signInNewUser({ backend, signIn }, displayName) {
   const client = await backend.signIn({ contact: createEmail(), displayName });

@@ -1,10 +1,6 @@
-import { BUSINESS_INPUT, createUniqueEmail } from "../../../test/support/fixtures.js";
+import { openOwnBusiness, PHONE_ONLY, pressButton } from "../sceneHelpers.js";
 
-const PHONE_ONLY = ["phone-light"];
 const LONG_NAME = "Maximiliana Featherstonehaugh-Cholmondeley de la Cruz Santos";
-
-const pressButton = (page, name) =>
-  page.getByRole("button", { name }).filter({ visible: true }).first().click();
 
 async function findCustomerId({ backend, businessId }, name) {
   const customers = backend.services.firestore.collection(`businesses/${businessId}/customers`);
@@ -14,16 +10,6 @@ async function findCustomerId({ backend, businessId }, name) {
 
 async function openForCustomer(context, routeName, name) {
   await context.navigate(routeName, { customerId: await findCustomerId(context, name) });
-}
-
-/** Opens a new business, so that the scene can change its data, and returns the owner's client. */
-async function openOwnBusiness({ backend, signIn, openAccount }) {
-  const user = await backend.signIn({ contact: createUniqueEmail(), displayName: "Rosa Vidal" });
-  const { businessId } = await user.createBusiness({ ...BUSINESS_INPUT, name: "Vidal Plumbing" });
-  await backend.setSubscriptionStatus(businessId, "active");
-  await signIn(user.contact);
-  await openAccount("Vidal Plumbing");
-  return user.withBusiness(businessId);
 }
 
 async function search(context, text) {
@@ -90,7 +76,7 @@ const phoneScenes = [
     login: null,
     variants: ["small"],
     async show(context) {
-      const owner = await openOwnBusiness(context);
+      const { owner } = await openOwnBusiness(context, { isEmpty: true });
       await owner.createCustomer({ name: LONG_NAME });
       for (const referrerText of [LONG_NAME, "The tall man from the farmers market on Saturday"]) {
         const { customerId } = await owner.createCustomer({ name: "Dana Reyes" });
@@ -156,7 +142,7 @@ const phoneScenes = [
     name: "customer-merge",
     login: null,
     async show(context) {
-      const owner = await openOwnBusiness(context);
+      const { owner } = await openOwnBusiness(context, { isEmpty: true });
       const params = await owner.createCustomer({ name: "Ben Carter", phone: "503-555-0131" });
       await owner.createCustomer({ name: "Benjamin Carter", email: "ben@example.com" });
       await context.navigate("MergeCustomer", params);
@@ -167,7 +153,7 @@ const phoneScenes = [
     name: "customer-erased",
     login: null,
     async show(context) {
-      const owner = await openOwnBusiness(context);
+      const { owner } = await openOwnBusiness(context, { isEmpty: true });
       const params = await owner.createCustomer({ name: "Ben Carter" });
       await owner.eraseCustomer(params);
       await context.navigate("Customer", params);
@@ -176,7 +162,7 @@ const phoneScenes = [
 ];
 
 export default [
-  { name: "referrals", show: ({ navigate }) => navigate("Referrals") },
+  { name: "referrals", isPublished: true, show: ({ navigate }) => navigate("Referrals") },
   {
     name: "customers",
     async show({ page, navigate, variantName }) {
@@ -184,6 +170,10 @@ export default [
       if (variantName === "tablet") await pressButton(page, /Ben Carter/);
     },
   },
-  { name: "customer", show: (context) => openForCustomer(context, "Customer", "Maria Okafor") },
+  {
+    name: "customer",
+    isPublished: true,
+    show: (context) => openForCustomer(context, "Customer", "Maria Okafor"),
+  },
   ...phoneScenes.map((scene) => ({ variants: PHONE_ONLY, ...scene })),
 ];

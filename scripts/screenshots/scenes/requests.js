@@ -1,10 +1,6 @@
 import { createFixtures } from "../../../test/support/fixtures.js";
 import { addFailedRequest, findTimeZoneAtHour } from "../../../test/support/requests.js";
-
-const PHONE_ONLY = ["phone-light"];
-const BUSINESS_NAME = "Cedar Plumbing";
-
-const pressButton = (page, name) => page.getByRole("button", { name, exact: true }).click();
+import { openOwnBusiness, PHONE_ONLY, pressButton } from "../sceneHelpers.js";
 
 /** Returns a scene that changes data, and so runs in a business of its own at `hour` local time. */
 function createOwnBusinessScene(name, { hour = 12, subscriptionStatus, isEmpty, ...scene }, show) {
@@ -14,16 +10,8 @@ function createOwnBusinessScene(name, { hour = 12, subscriptionStatus, isEmpty, 
     variants: PHONE_ONLY,
     ...scene,
     async show(context) {
-      const fixtures = createFixtures(context.backend);
-      const createFixture = isEmpty
-        ? fixtures.createEmptyBusinessFixture
-        : fixtures.createBusinessFixture;
-      const fixture = await createFixture({
-        timeZone: findTimeZoneAtHour(hour),
-        subscriptionStatus,
-      });
-      await context.signIn(fixture.owner.contact);
-      await context.openAccount(BUSINESS_NAME);
+      const timeZone = findTimeZoneAtHour(hour);
+      const fixture = await openOwnBusiness(context, { timeZone, subscriptionStatus, isEmpty });
       await show({ ...context, ...fixture });
     },
   };
@@ -69,12 +57,20 @@ export default [
   {
     name: "request-cooldown",
     variants: PHONE_ONLY,
-    show: (context) => selectCustomer(context, "Grace Kim"),
+    show: (context) => selectCustomer(context, "Priya Nair"),
   },
   {
     name: "request-email-only",
     variants: ["phone-light", "small"],
     show: (context) => selectCustomer(context, "Omar Haddad"),
+  },
+  {
+    name: "request-offline",
+    variants: PHONE_ONLY,
+    async show(context) {
+      await selectCustomer(context, "Alex Moreno");
+      await context.setOffline(true);
+    },
   },
   {
     name: "request-contacts",

@@ -1,6 +1,4 @@
-const PHONE_ONLY = ["phone-light"];
-
-const pressButton = (page, name) => page.getByRole("button", { name, exact: true }).first().click();
+import { PHONE_ONLY, pressButton } from "../sceneHelpers.js";
 
 /** Opens the detail of the first demo review that matches `predicate`. */
 async function openReview({ backend, businessId, navigate }, predicate) {
@@ -35,9 +33,12 @@ function createSheetScene(name, predicate, buttonName) {
 }
 
 export default [
-  createTabScene("reviews", "awaiting", { isPublished: true }),
+  createTabScene("reviews", "awaiting", {
+    isPublished: true,
+    variants: ["phone-light", "phone-dark", "small"],
+  }),
+  createTabScene("reviews-tablet", "awaiting", { isPublished: true, variants: ["tablet"] }),
   createTabScene("reviews-published", "published"),
-  createTabScene("reviews-requests", "requests"),
   createTabScene("reviews-reported", "reported", { variants: PHONE_ONLY }),
   createTabScene("reviews-empty", "awaiting", { login: "newOwner" }),
   createTabScene("reviews-no-permission", "awaiting", { login: "fieldPro", variants: PHONE_ONLY }),

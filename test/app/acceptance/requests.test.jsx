@@ -24,7 +24,7 @@ test("acceptance check 4: an email request to a new customer arrives and is pend
   expect(message.text).toMatch(/Hi Tessa, thanks for choosing Cedar Plumbing.*\/r\/[\w-]{22}/s);
   await app.navigate("Reviews");
   await userEvent.press(await screen.findByRole("tab", { name: /Requests pending/ }));
-  const row = await screen.findByRole("button", { name: /^Emailed today/ });
+  const row = await screen.findByRole("button", { name: /^Emailed by Olivia · today/ });
   expect(row).toHaveTextContent(/Tessa Whitfield.*Sent$/);
 });
 

@@ -3,11 +3,13 @@ import Link from "../../../components/primitives/Link";
 import Row from "../../../components/primitives/Row";
 import Stack from "../../../components/primitives/Stack";
 import Text from "../../../components/primitives/Text";
+import { useLayout } from "../../../utils/useLayout";
 import { useThemedStyles } from "../../../utils/useThemedStyles";
 import { createStyles } from "./styles";
 
 export default function ReportAttachments({ screenshotBase64, onRemoveScreenshot }) {
   const styles = useThemedStyles(createStyles);
+  const { width, height } = useLayout();
   const screenshotText = screenshotBase64 ? "This screenshot, the" : "The";
   return (
     <Row align="flex-start">
@@ -16,9 +18,7 @@ export default function ReportAttachments({ screenshotBase64, onRemoveScreenshot
           accessible
           alt="Screenshot of the screen you were on"
           source={{ uri: `data:image/jpeg;base64,${screenshotBase64}` }}
-          contentFit="cover"
-          contentPosition="top"
-          style={styles.screenshot}
+          style={[styles.screenshot, { aspectRatio: width / height }]}
         />
       ) : null}
       <Stack fill gap="none" align="flex-start">

@@ -10,7 +10,6 @@ export function createStyles({ colors, radius }) {
     },
     stepText: { flex: 1, paddingTop: 2 },
     screenshot: {
-      width: 64,
       height: 112,
       borderWidth: 1,
       borderColor: colors.border,

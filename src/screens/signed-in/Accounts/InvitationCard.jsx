@@ -1,5 +1,5 @@
 import { formatDay } from "sentby-functions/contracts/formatting.js";
-import { useConfirm } from "../../../components/composites/DialogHost/useConfirm";
+import { useConfirmedOperation } from "../../../components/composites/DialogHost/useConfirmedOperation";
 import { useConfirmDiscard } from "../../../components/composites/Form/editedForms";
 import ListRow from "../../../components/composites/ListRow";
 import OperationButton from "../../../components/composites/OperationButton";
@@ -11,26 +11,25 @@ import { useOperation } from "../../../store/hooks/useOperation";
 
 export default function InvitationCard({ invitation, onAccepted, onDeclined }) {
   const { businessId, name, logoUrl, invitedByName, expiresAt } = invitation;
-  const acceptance = useOperation("acceptInvitation");
-  const refusal = useOperation("declineInvitation");
-  const confirm = useConfirm();
+  const acceptOperation = useOperation("acceptInvitation");
+  const declineOperation = useConfirmedOperation("declineInvitation");
   const confirmDiscard = useConfirmDiscard();
 
   async function acceptInvitation() {
     if (!(await confirmDiscard())) return;
     const successMessage = `You joined ${name}`;
-    acceptance.execute({ businessId }, { successMessage, onSuccess: onAccepted });
+    acceptOperation.execute({ businessId }, { successMessage, onSuccess: onAccepted });
   }
 
-  async function declineInvitation() {
-    const isConfirmed = await confirm({
+  function declineInvitation() {
+    const dialog = {
       title: `Decline ${name}’s invitation?`,
       message: "To join later, you’ll need a new invitation.",
       confirmLabel: "Decline",
       destructive: true,
-    });
-    if (!isConfirmed) return;
-    refusal.execute(
+    };
+    declineOperation.confirmAndExecute(
+      dialog,
       { businessId },
       { successMessage: "Invitation declined", onSuccess: onDeclined },
     );
@@ -44,21 +43,21 @@ export default function InvitationCard({ invitation, onAccepted, onDeclined }) {
         title={name}
         subtitle={`Invited by ${invitedByName} · expires ${formatDay(expiresAt)}`}
       />
-      <OperationNotice operations={[acceptance, refusal]} />
+      <OperationNotice operations={[acceptOperation, declineOperation]} />
       <ButtonRow equal>
         <OperationButton
-          operation={acceptance}
+          operation={acceptOperation}
           label="Accept"
           aria-label={`Accept invitation from ${name}`}
-          disabled={refusal.isPending}
+          disabled={declineOperation.isPending}
           onPress={acceptInvitation}
         />
         <OperationButton
           variant="tonal"
-          operation={refusal}
+          operation={declineOperation}
           label="Decline"
           aria-label={`Decline invitation from ${name}`}
-          disabled={acceptance.isPending}
+          disabled={acceptOperation.isPending}
           onPress={declineInvitation}
         />
       </ButtonRow>

@@ -36,7 +36,7 @@ export default function ExportData() {
   const referralsExport = useExport("referrals");
 
   return (
-    <Screen title="Export" width="form">
+    <Screen title="Export your data" width="form">
       <Section
         title="Your data is yours"
         description="Each export is a CSV file that opens in Excel, Numbers or Google Sheets, with or without a subscription."
@@ -45,9 +45,9 @@ export default function ExportData() {
         <ListCard>
           <ExportRow
             request={customersExport}
-            icon="people-outline"
+            icon="person-outline"
             title="Customers"
-            subtitle={formatCount(customerCount, "person", "people")}
+            subtitle={formatCount(customerCount, "customer")}
           />
           <ExportRow
             request={reviewsExport}
@@ -58,10 +58,10 @@ export default function ExportData() {
           />
           <ExportRow
             request={referralsExport}
-            icon="git-network-outline"
+            icon="people-outline"
             tone="success"
             title="Referrals"
-            subtitle={formatCount(referralCount, "answer")}
+            subtitle={formatCount(referralCount, "referral")}
           />
         </ListCard>
       </Section>

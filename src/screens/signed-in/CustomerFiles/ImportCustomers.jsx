@@ -34,6 +34,7 @@ function ImportFooter({ customerImport, onDone }) {
   return (
     <OperationButton
       operation={pickRequest}
+      variant={file ? "tonal" : "primary"}
       label={file ? "Choose another file" : "Choose a file"}
       icon="document-attach-outline"
       onPress={() => pickRequest.execute()}

@@ -1,13 +1,11 @@
 import { useNavigation } from "@react-navigation/native";
-import { useDispatch } from "react-redux";
 import { formatPhone } from "sentby-functions/contracts/contacts.js";
 import ListCard from "../../../components/composites/ListCard";
 import ListRow from "../../../components/composites/ListRow";
 import Icon from "../../../components/primitives/Icon";
 import IconButton from "../../../components/primitives/IconButton";
-import { useServices } from "../../../services/ServicesContext";
 import { useAccount } from "../../../store/hooks/useAccount";
-import { showSnackbar } from "../../../store/overlaySlice";
+import { useOpenUrl } from "../../../utils/useOpenUrl";
 import { styles } from "./styles";
 
 function ContactRow({ icon, ...rowProps }) {
@@ -22,15 +20,10 @@ function ContactRow({ icon, ...rowProps }) {
 
 export default function ContactCard({ customer }) {
   const navigation = useNavigation();
-  const dispatch = useDispatch();
-  const { links } = useServices();
+  const openUrl = useOpenUrl();
   const { countryCode, hasPermission } = useAccount();
   const { phone, email } = customer;
   const phoneText = phone && formatPhone(phone, countryCode);
-
-  function openUrl(url, deed) {
-    links.openUrl(url).catch(() => dispatch(showSnackbar(`This device can’t ${deed}.`)));
-  }
 
   if (!phone && !email) {
     const canEdit = hasPermission("requestReviews");
@@ -54,13 +47,13 @@ export default function ContactCard({ customer }) {
           icon="call-outline"
           title={phoneText}
           aria-label={`Call ${phoneText}`}
-          onPress={() => openUrl(`tel:${phone}`, "make calls")}
+          onPress={() => openUrl("tel", phone)}
           action={
             <IconButton
               variant="text"
               icon="chatbubble-outline"
               label={`Text ${phoneText}`}
-              onPress={() => openUrl(`sms:${phone}`, "send texts")}
+              onPress={() => openUrl("sms", phone)}
             />
           }
         />
@@ -70,7 +63,7 @@ export default function ContactCard({ customer }) {
           icon="mail-outline"
           title={email}
           aria-label={`Email ${email}`}
-          onPress={() => openUrl(`mailto:${email}`, "send emails")}
+          onPress={() => openUrl("mailto", email)}
         />
       ) : null}
     </ListCard>

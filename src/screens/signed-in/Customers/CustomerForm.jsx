@@ -1,4 +1,3 @@
-import { useNavigation } from "@react-navigation/native";
 import { formatPhone } from "sentby-functions/contracts/contacts.js";
 import { customerContracts } from "sentby-functions/contracts/operations/customers.js";
 import Form from "../../../components/composites/Form";
@@ -6,7 +5,6 @@ import FormSubmitButton from "../../../components/composites/FormSubmitButton";
 import FormTextField from "../../../components/composites/FormTextField";
 import QueryFallback from "../../../components/composites/QueryFallback";
 import Screen from "../../../components/composites/Screen";
-import Card from "../../../components/primitives/Card";
 import Text from "../../../components/primitives/Text";
 import { useAccount } from "../../../store/hooks/useAccount";
 import { useDocument } from "../../../store/hooks/useDocument";
@@ -17,8 +15,9 @@ import { getCustomerPath } from "./queries";
 
 const EDIT_TITLE = "Edit customer";
 
-function CustomerFormScreen({ customer, initialValues, onSaved }) {
+function CustomerFormScreen({ customer, initialValues, hideSuccessMessage, onSaved }) {
   const operation = useSaveCustomer(customer);
+  const successMessage = customer ? "Changes saved" : "Customer added";
   const form = useOperationForm({
     operation,
     schema: customerContracts.createCustomer.schema,
@@ -28,7 +27,7 @@ function CustomerFormScreen({ customer, initialValues, onSaved }) {
       email: initialValues?.email ?? "",
     },
     toInput: (values) => (customer ? { ...values, customerId: customer.id } : values),
-    successMessage: customer ? "Changes saved" : "Customer added",
+    successMessage: hideSuccessMessage ? null : successMessage,
     onSuccess: onSaved,
   });
 
@@ -40,37 +39,35 @@ function CustomerFormScreen({ customer, initialValues, onSaved }) {
       backIcon="close"
       footer={<FormSubmitButton form={form} label={customer ? "Save changes" : "Add customer"} />}
     >
-      <Card>
-        <Form form={form}>
-          <FormTextField
-            name="name"
-            label="Name"
-            kind="name"
-            icon="person-outline"
-            autoComplete="off"
-            autoFocus={!initialValues?.name}
-            next="phone"
-          />
-          <FormTextField
-            optional
-            name="phone"
-            label="Mobile number"
-            kind="phone"
-            icon="call-outline"
-            autoComplete="off"
-            next="email"
-          />
-          <FormTextField
-            optional
-            name="email"
-            label="Email"
-            kind="email"
-            icon="mail-outline"
-            autoComplete="off"
-          />
-        </Form>
-      </Card>
-      <Text variant="caption" tone="secondary" align="center">
+      <Form form={form}>
+        <FormTextField
+          name="name"
+          label="Name"
+          kind="name"
+          icon="person-outline"
+          autoComplete="off"
+          autoFocus={!initialValues?.name}
+          next="phone"
+        />
+        <FormTextField
+          optional
+          name="phone"
+          label="Mobile number"
+          kind="phone"
+          icon="call-outline"
+          autoComplete="off"
+          next="email"
+        />
+        <FormTextField
+          optional
+          name="email"
+          label="Email"
+          kind="email"
+          icon="mail-outline"
+          autoComplete="off"
+        />
+      </Form>
+      <Text variant="caption" tone="secondary">
         Only your team sees these details. Without a number or email, you can still ask for a review
         with a QR code.
       </Text>
@@ -81,8 +78,7 @@ function CustomerFormScreen({ customer, initialValues, onSaved }) {
   );
 }
 
-function EditCustomer({ customerId }) {
-  const navigation = useNavigation();
+function EditCustomer({ customerId, ...formProps }) {
   const { businessId, countryCode } = useAccount();
   const customerQuery = useDocument(getCustomerPath(businessId, customerId));
   const customer = customerQuery.data;
@@ -99,27 +95,30 @@ function EditCustomer({ customerId }) {
   }
   const phone = customer.phone && formatPhone(customer.phone, countryCode);
   return (
-    <CustomerFormScreen
-      customer={customer}
-      initialValues={{ ...customer, phone }}
-      onSaved={() => navigation.goBack()}
-    />
+    <CustomerFormScreen customer={customer} initialValues={{ ...customer, phone }} {...formProps} />
   );
 }
 
 /**
  * With the param `customerId` it edits. Otherwise it adds a customer, starting from `initialValues`
- * (`{ name, phone, email }`), and hands the new or chosen existing `customerId` to the route named
- * by `returnTo`, or else opens that customer's page.
+ * (`{ name, phone, email }`). It hands the saved or chosen existing `customerId` to the route named
+ * by `returnTo`. Without `returnTo`, an edit goes back and an addition opens the customer's page.
  */
 export default function CustomerForm({ navigation, route }) {
   const { customerId, initialValues, returnTo } = route.params ?? {};
-  if (customerId) return <EditCustomer customerId={customerId} />;
 
-  function showCustomer(params) {
+  function closeForm(result) {
+    const params = { customerId: customerId ?? result.customerId };
     if (returnTo) navigation.popTo(returnTo, params, { merge: true });
+    else if (customerId) navigation.goBack();
     else navigation.replace("Customer", params);
   }
 
-  return <CustomerFormScreen initialValues={initialValues} onSaved={showCustomer} />;
+  // The `returnTo` screen shows the saved customer, and a snackbar would cover its buttons.
+  const formProps = { hideSuccessMessage: Boolean(returnTo), onSaved: closeForm };
+  return customerId ? (
+    <EditCustomer customerId={customerId} {...formProps} />
+  ) : (
+    <CustomerFormScreen initialValues={initialValues} {...formProps} />
+  );
 }

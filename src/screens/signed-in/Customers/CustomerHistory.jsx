@@ -21,7 +21,7 @@ const SECTIONS = [
     collectionName: "reviews",
     timeFieldName: "createdAt",
     rowComponent: CompactReviewCard,
-    empty: { icon: "star-outline", text: "No review yet" },
+    empty: { icon: "star-outline", text: "No reviews yet" },
   },
   {
     title: "Saved deals",

@@ -1,6 +1,6 @@
 import { useState } from "react";
 import { formatContact, getContacts } from "sentby-functions/contracts/contacts.js";
-import { useConfirm } from "../../../components/composites/DialogHost/useConfirm";
+import { useConfirmedOperation } from "../../../components/composites/DialogHost/useConfirmedOperation";
 import OperationButton from "../../../components/composites/OperationButton";
 import OperationNotice from "../../../components/composites/OperationNotice";
 import QueryBoundary from "../../../components/composites/QueryBoundary";
@@ -12,7 +12,6 @@ import Stack from "../../../components/primitives/Stack";
 import Text from "../../../components/primitives/Text";
 import { useAccount } from "../../../store/hooks/useAccount";
 import { useDocument } from "../../../store/hooks/useDocument";
-import { useOperation } from "../../../store/hooks/useOperation";
 import { getCustomerPath } from "./queries";
 import SuggestedCustomerPicker from "./SuggestedCustomerPicker";
 
@@ -26,23 +25,22 @@ function listDroppedContacts(source, target) {
 /** `records` are the two customers as they were when chosen: the merge erases one at once. */
 function MergeSheet({ records, onClose, onMerged }) {
   const { countryCode } = useAccount();
-  const confirm = useConfirm();
-  const operation = useOperation("mergeCustomers");
+  const operation = useConfirmedOperation("mergeCustomers");
   const [targetId, setTargetId] = useState(records[0].id);
   const [target, source] = records[0].id === targetId ? records : [records[1], records[0]];
   const formatContacts = (contacts, separator) =>
     contacts.map((contact) => formatContact(contact, countryCode)).join(separator);
 
-  async function mergeRecords() {
+  function mergeRecords() {
     const droppedText = formatContacts(listDroppedContacts(source, target), " and ");
-    const isConfirmed = await confirm({
+    const dialog = {
       title: `Merge ${source.name} into ${target.name}?`,
       message: `${droppedText && `${droppedText} will be removed. `}This can’t be undone.`,
       confirmLabel: "Merge",
       destructive: true,
-    });
-    if (!isConfirmed) return;
-    operation.execute(
+    };
+    operation.confirmAndExecute(
+      dialog,
       { sourceCustomerId: source.id, targetCustomerId: target.id },
       { successMessage: `Merged into ${target.name}`, onSuccess: onMerged },
     );

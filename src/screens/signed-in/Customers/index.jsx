@@ -13,7 +13,7 @@ import { getCustomersByNameQuery } from "./queries";
 
 export default function Customers({ navigation }) {
   const { businessId, isOwner, hasPermission } = useAccount();
-  const { data: summary } = useSummary();
+  const { customerCount } = useSummary().data;
   const { blocker } = useOperation("createCustomer");
   const { selectedId, select, isSplit } = useListSelection("Customer", "customerId");
   const selectCustomer = useCallback(({ id }) => select(id), [select]);
@@ -64,7 +64,7 @@ export default function Customers({ navigation }) {
         <CustomerPicker
           query={getCustomersByNameQuery(businessId)}
           title="Everyone"
-          detail={summary && formatCount(summary.customerCount ?? 0, "customer")}
+          detail={customerCount > 0 ? formatCount(customerCount, "customer") : null}
           rowProps={{ chevron: true }}
           selectedId={selectedId}
           onSelect={selectCustomer}

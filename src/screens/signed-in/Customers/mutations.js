@@ -2,6 +2,7 @@ import { getDocsFromServer } from "firebase/firestore";
 import { useState } from "react";
 import { normalizeEmail, normalizePhone } from "sentby-functions/contracts/contacts.js";
 import { useServices } from "../../../services/ServicesContext";
+import { applyTimeout } from "../../../store/callFunction";
 import { buildFirestoreQuery, readSnapshot } from "../../../store/firestoreQueries";
 import { useAccount } from "../../../store/hooks/useAccount";
 import { useOperation } from "../../../store/hooks/useOperation";
@@ -33,13 +34,15 @@ export function useSaveCustomer(customer) {
   const [conflict, setConflict] = useState(null);
 
   const lookup = useRequest(async (input) => {
-    const snapshots = await Promise.all(
-      listNewContacts(input, customer, countryCode).map(([fieldName, contact]) => {
-        const listQuery = getCustomersWithContactQuery(businessId, fieldName, contact);
-        return getDocsFromServer(
-          buildFirestoreQuery(firestore, listQuery, MAX_MATCHES_PER_CONTACT),
-        );
-      }),
+    const snapshots = await applyTimeout(
+      Promise.all(
+        listNewContacts(input, customer, countryCode).map(([fieldName, contact]) => {
+          const listQuery = getCustomersWithContactQuery(businessId, fieldName, contact);
+          return getDocsFromServer(
+            buildFirestoreQuery(firestore, listQuery, MAX_MATCHES_PER_CONTACT),
+          );
+        }),
+      ),
     );
     const matches = snapshots.flatMap(({ docs }) => docs.map(readSnapshot));
     return [...new Map(matches.map((match) => [match.id, match])).values()];

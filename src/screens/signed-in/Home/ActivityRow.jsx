@@ -30,10 +30,10 @@ function describeReferral({ customerName, referrerCustomerId, referrerName, refe
 }
 
 function describeRedemption({ customerName, contentTitle, confirmedByName }) {
-  const confirmation = confirmedByName && `with ${getFirstName(confirmedByName)}`;
+  const confirmation = confirmedByName && `confirmed by ${getFirstName(confirmedByName)}`;
   return {
     title: `${customerName} used a deal`,
-    subtitle: [contentTitle, confirmation].filter(Boolean).join(", "),
+    subtitle: [contentTitle, confirmation].filter(Boolean).join(" · "),
   };
 }
 

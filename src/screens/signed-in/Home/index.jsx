@@ -1,29 +1,38 @@
 import PagedList from "../../../components/composites/PagedList";
 import QueryBoundary from "../../../components/composites/QueryBoundary";
 import Screen from "../../../components/composites/Screen";
+import ScrollBody from "../../../components/composites/ScrollBody";
 import Section from "../../../components/composites/Section";
 import Button from "../../../components/primitives/Button";
 import ButtonRow from "../../../components/primitives/ButtonRow";
+import Row from "../../../components/primitives/Row";
+import Stack from "../../../components/primitives/Stack";
 import { useAccount } from "../../../store/hooks/useAccount";
 import { useList } from "../../../store/hooks/useList";
 import { useSummary } from "../../../store/hooks/useSummary";
+import { useLayout } from "../../../utils/useLayout";
+import { useRequestAction } from "../Requests/useRequestAction";
 import ActivityRow from "./ActivityRow";
 import HeadlineStats from "./HeadlineStats";
 import NeedsYou from "./NeedsYou";
 import { getActivityQuery } from "./queries";
 
 export default function Home({ navigation }) {
-  const { businessId, hasPermission } = useAccount();
+  const { businessId } = useAccount();
+  const { isSplit } = useLayout();
   const summary = useSummary();
   const activity = useList(getActivityQuery(businessId));
-  const canRequestReviews = hasPermission("requestReviews");
-  const openRequestReview = () => navigation.navigate("RequestReview");
+  const requestAction = useRequestAction();
 
-  const header = (
+  const tasks = (
     <>
-      {canRequestReviews ? (
+      {requestAction ? (
         <ButtonRow>
-          <Button label="Request review" icon="paper-plane-outline" onPress={openRequestReview} />
+          <Button
+            label="Request review"
+            icon="paper-plane-outline"
+            onPress={requestAction.onPress}
+          />
           <Button
             variant="tonal"
             label="Show QR"
@@ -33,24 +42,43 @@ export default function Home({ navigation }) {
         </ButtonRow>
       ) : null}
       <QueryBoundary query={summary}>{(totals) => <NeedsYou summary={totals} />}</QueryBoundary>
+    </>
+  );
+  const header = (
+    <>
+      {isSplit ? null : tasks}
       <Section title="Recent updates" />
     </>
   );
 
   return (
-    <Screen title="Home" scroll={false} headerContent={<HeadlineStats summary={summary.data} />}>
-      <PagedList
-        grouped
-        list={activity}
-        rowComponent={ActivityRow}
-        header={header}
-        empty={{
-          icon: "chatbubbles-outline",
-          title: "Nothing yet",
-          message: "New reviews, referrals and redeemed deals will show up here.",
-          action: canRequestReviews && { label: "Request a review", onPress: openRequestReview },
-        }}
-      />
+    <Screen
+      title="Home"
+      scroll={false}
+      width="full"
+      headerContent={<HeadlineStats summary={summary.data} />}
+    >
+      <Row fill gap="none" align="stretch">
+        {isSplit ? (
+          <Stack fill>
+            <ScrollBody>{tasks}</ScrollBody>
+          </Stack>
+        ) : null}
+        <Stack fill>
+          <PagedList
+            grouped
+            list={activity}
+            rowComponent={ActivityRow}
+            header={header}
+            empty={{
+              icon: "chatbubbles-outline",
+              title: "Nothing yet",
+              message: "New reviews, referrals and redeemed deals will show up here.",
+              action: requestAction,
+            }}
+          />
+        </Stack>
+      </Row>
     </Screen>
   );
 }

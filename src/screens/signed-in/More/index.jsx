@@ -14,8 +14,7 @@ function listMenuGroups({ summary, hasActiveSubscription }) {
       {
         routeName: "Customers",
         title: "Customers",
-        subtitle:
-          customerCount > 0 ? formatCount(customerCount, "person", "people") : "Add or import",
+        subtitle: customerCount > 0 ? formatCount(customerCount, "customer") : "Add or import",
         icon: "people-outline",
       },
       {

@@ -2,17 +2,15 @@ import { useNavigation } from "@react-navigation/native";
 import { formatCount } from "sentby-functions/contracts/formatting.js";
 import { getFirstName } from "sentby-functions/contracts/names.js";
 import ActionSheet from "../../../components/composites/ActionSheet";
-import { useConfirm } from "../../../components/composites/DialogHost/useConfirm";
 import IconButton from "../../../components/primitives/IconButton";
 import { useAccount } from "../../../store/hooks/useAccount";
 import { useList } from "../../../store/hooks/useList";
 import { useDisclosure } from "../../../utils/useDisclosure";
 import { getSameMatchQuery } from "./queries";
 
-/** The menu that corrects a matched `answer`. `operation` is `unmatchReferralAnswer`. */
+/** The menu that corrects a matched `answer`. `operation` is a confirmed `unmatchReferralAnswer`. */
 export default function MatchActions({ answer, operation }) {
   const navigation = useNavigation();
-  const confirm = useConfirm();
   const { businessId } = useAccount();
   const menu = useDisclosure();
   const sameMatches = useList(getSameMatchQuery(businessId, answer));
@@ -25,15 +23,18 @@ export default function MatchActions({ answer, operation }) {
     operation.execute({ customerId, referrerCustomerId, includeSameText }, { successMessage });
   }
 
-  async function removeAnswer() {
-    const isConfirmed = await confirm({
+  function removeAnswer() {
+    const dialog = {
       title: `Remove ${firstName}’s answer?`,
       message: `It will no longer count toward ${referrerName}, and ${firstName} can be asked again.`,
       confirmLabel: "Remove",
       destructive: true,
-    });
-    if (!isConfirmed) return;
-    operation.execute({ customerId, referrerCustomerId }, { successMessage: "Answer removed" });
+    };
+    operation.confirmAndExecute(
+      dialog,
+      { customerId, referrerCustomerId },
+      { successMessage: "Answer removed" },
+    );
   }
 
   const actions = [

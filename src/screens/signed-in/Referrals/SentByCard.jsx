@@ -1,6 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { formatDay } from "sentby-functions/contracts/formatting.js";
 import { getFirstName } from "sentby-functions/contracts/names.js";
+import { useConfirmedOperation } from "../../../components/composites/DialogHost/useConfirmedOperation";
 import ListRow from "../../../components/composites/ListRow";
 import OperationNotice from "../../../components/composites/OperationNotice";
 import SkeletonList from "../../../components/composites/SkeletonList";
@@ -8,7 +9,6 @@ import Card from "../../../components/primitives/Card";
 import IconTile from "../../../components/primitives/IconTile";
 import { useAccount } from "../../../store/hooks/useAccount";
 import { useDocument } from "../../../store/hooks/useDocument";
-import { useOperation } from "../../../store/hooks/useOperation";
 import MatchActions from "./MatchActions";
 import MatchLink from "./MatchLink";
 import { getAnswerPath } from "./queries";
@@ -63,7 +63,7 @@ function AnsweredRow({ answer, canEdit, unmatchOperation }) {
 export default function SentByCard({ customer }) {
   const { businessId, hasPermission } = useAccount();
   const { data: answer, status } = useDocument(getAnswerPath(businessId, customer.id));
-  const unmatchOperation = useOperation("unmatchReferralAnswer");
+  const unmatchOperation = useConfirmedOperation("unmatchReferralAnswer");
   const canEdit = hasPermission("requestReviews");
 
   if (status === "loading") return <SkeletonList rowCount={1} />;

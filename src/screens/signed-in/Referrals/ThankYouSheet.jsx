@@ -8,6 +8,7 @@ import Form from "../../../components/composites/Form";
 import FormNotice from "../../../components/composites/FormNotice";
 import FormTextField from "../../../components/composites/FormTextField";
 import OperationButton from "../../../components/composites/OperationButton";
+import OperationNotice from "../../../components/composites/OperationNotice";
 import QueryFallback from "../../../components/composites/QueryFallback";
 import Sheet from "../../../components/composites/Sheet";
 import Button from "../../../components/primitives/Button";
@@ -28,8 +29,8 @@ const SEND_BUTTONS = [
 
 /** The draft names no referred customer, since erasing that person would not reach the note. */
 function buildDraft({ customer, hasReferrals, business, user }) {
-  const deed = hasReferrals ? "recommending" : "choosing";
-  return `Hi ${getFirstName(customer.name)}, thank you for ${deed} ${business.name}. It means a lot to us! – ${getFirstName(user.displayName)}`;
+  const gerund = hasReferrals ? "recommending" : "choosing";
+  return `Hi ${getFirstName(customer.name)}, thank you for ${gerund} ${business.name}. It means a lot to us! – ${getFirstName(user.displayName)}`;
 }
 
 function listSendButtons(customer) {
@@ -49,21 +50,21 @@ function ThankYouForm({ customer, hasReferrals, onClose }) {
     successMessage: `Thank-you note saved for ${firstName}`,
     onSuccess: onClose,
   });
-  const { sendNote, errorMessage } = useSendThankYouNote(form, customer);
+  const { sendNote, composer } = useSendThankYouNote(form, customer);
   const sendButtons = listSendButtons(customer);
   const canSend = sendButtons.length > 0;
 
   const footer = (
     <Stack gap="sm">
       <FormNotice form={form} />
-      {errorMessage ? <Notice tone="error" message={errorMessage} /> : null}
+      <OperationNotice operation={composer} />
       {canSend ? (
         <ButtonRow equal>
           {sendButtons.map(({ channel, ...buttonProps }, index) => (
             <Button
               key={channel}
               variant={index === 0 ? "primary" : "tonal"}
-              disabled={operation.isPending || Boolean(operation.blocker)}
+              disabled={composer.isPending || operation.isPending || Boolean(operation.blocker)}
               hint={operation.blocker?.message}
               onPress={() => sendNote(channel)}
               {...buttonProps}

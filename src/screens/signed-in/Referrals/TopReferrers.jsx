@@ -33,7 +33,7 @@ function ReferrerChart({ tallies, periodName, selectedId, onSelect }) {
     <Card padded={false}>
       <Section
         title="Top referrers"
-        detail={summary && formatCount(summary[totalField] ?? 0, "referral")}
+        detail={formatCount(summary[totalField] ?? 0, "referral")}
         style={styles.chartHeading}
       />
       <Stack gap="none" style={styles.chartRows}>

@@ -6,6 +6,7 @@ import Button from "../../../components/primitives/Button";
 import { useAccount } from "../../../store/hooks/useAccount";
 import { useList } from "../../../store/hooks/useList";
 import CustomerListDetail from "../Customers/CustomerListDetail";
+import { useRequestAction } from "../Requests/useRequestAction";
 import AnswerRow from "./AnswerRow";
 import { getAnswersQuery, getTopReferrersQuery } from "./queries";
 import TopReferrers from "./TopReferrers";
@@ -19,6 +20,7 @@ export default function Referrals({ navigation }) {
   const ranking = useList(isSplit ? getTopReferrersQuery(businessId, "recent") : null);
   const topCustomerTally = ranking.rows.find(({ referrerCustomerId }) => referrerCustomerId);
   const selectedId = selection.selectedId ?? topCustomerTally?.id;
+  const requestAction = useRequestAction();
   const canRecord = hasPermission("requestReviews");
   const recordAction = {
     label: "Record an answer",
@@ -36,12 +38,7 @@ export default function Referrals({ navigation }) {
       icon="people-outline"
       title="Find out who sends you business"
       message="Every review request also asks “Who sent you?” The answers and your top referrers will show up here."
-      action={
-        canRecord && {
-          label: "Request a review",
-          onPress: () => navigation.navigate("RequestReview"),
-        }
-      }
+      action={requestAction}
     >
       {canRecord ? <Button variant="text" {...recordAction} /> : null}
     </EmptyState>

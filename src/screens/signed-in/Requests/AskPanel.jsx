@@ -66,7 +66,9 @@ export default function AskPanel({ customer }) {
           <Link
             label="Add one"
             aria-label={`Add ${missingLabels.join(" or ")}`}
-            onPress={() => navigation.navigate("CustomerForm", { customerId })}
+            onPress={() =>
+              navigation.navigate("CustomerForm", { customerId, returnTo: "RequestReview" })
+            }
           />
         </Row>
       ) : null}

@@ -1,4 +1,3 @@
-import { useNavigation } from "@react-navigation/native";
 import OperationNotice from "../../../components/composites/OperationNotice";
 import PagedList from "../../../components/composites/PagedList";
 import { useAccount } from "../../../store/hooks/useAccount";
@@ -6,9 +5,10 @@ import { useList } from "../../../store/hooks/useList";
 import { useOperation } from "../../../store/hooks/useOperation";
 import PendingRequestRow from "./PendingRequestRow";
 import { getPendingRequestsQuery } from "./queries";
+import { useRequestAction } from "./useRequestAction";
 
 export default function PendingRequestList({ header }) {
-  const navigation = useNavigation();
+  const requestAction = useRequestAction();
   const { businessId } = useAccount();
   const list = useList(getPendingRequestsQuery(businessId));
   // Says once, above the rows, why their Cancel links are disabled.
@@ -29,7 +29,7 @@ export default function PendingRequestList({ header }) {
         icon: "paper-plane-outline",
         title: "No requests pending",
         message: "Requests wait here until the customer answers.",
-        action: { label: "Request a review", onPress: () => navigation.navigate("RequestReview") },
+        action: requestAction,
       }}
     />
   );

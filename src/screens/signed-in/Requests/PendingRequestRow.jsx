@@ -1,6 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import { formatDay } from "sentby-functions/contracts/formatting.js";
-import { useConfirm } from "../../../components/composites/DialogHost/useConfirm";
+import { useConfirmedOperation } from "../../../components/composites/DialogHost/useConfirmedOperation";
 import ListRow from "../../../components/composites/ListRow";
 import OperationNotice from "../../../components/composites/OperationNotice";
 import Avatar from "../../../components/primitives/Avatar";
@@ -11,7 +11,6 @@ import Link from "../../../components/primitives/Link";
 import Row from "../../../components/primitives/Row";
 import Text from "../../../components/primitives/Text";
 import { useAccount } from "../../../store/hooks/useAccount";
-import { useOperation } from "../../../store/hooks/useOperation";
 import ConfirmSendAction from "./ConfirmSendAction";
 import {
   CHANNEL_ICONS,
@@ -29,22 +28,24 @@ function getCancelConsequence({ channel, status }) {
 
 export default function PendingRequestRow({ row: request }) {
   const navigation = useNavigation();
-  const confirm = useConfirm();
   const { timeZone } = useAccount();
-  const cancelOperation = useOperation("cancelReviewRequest");
+  const cancelOperation = useConfirmedOperation("cancelReviewRequest");
   const { customerId, customerName, status } = request;
   const recipientName = customerName ?? "a QR code customer";
 
-  async function cancelRequest() {
-    const isConfirmed = await confirm({
+  function cancelRequest() {
+    const dialog = {
       title: `Cancel the request to ${recipientName}?`,
       message: getCancelConsequence(request),
       confirmLabel: "Cancel request",
       cancelLabel: "Keep it",
       destructive: true,
-    });
-    if (!isConfirmed) return;
-    cancelOperation.execute({ requestId: request.id }, { successMessage: "Request canceled" });
+    };
+    cancelOperation.confirmAndExecute(
+      dialog,
+      { requestId: request.id },
+      { successMessage: "Request canceled" },
+    );
   }
 
   return (

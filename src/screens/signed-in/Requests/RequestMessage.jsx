@@ -60,29 +60,27 @@ export default function RequestMessage({ navigation }) {
       backIcon="close"
       footer={<FormSubmitButton form={form} label="Save message" />}
     >
-      <Card>
-        <Form form={form} gap="xs">
-          <FormTextField
-            multiline
-            name="message"
-            label="Message"
-            hint="We add the link at the end."
-            maxLength={MAX_REQUEST_MESSAGE_LENGTH}
-            onSelectionChange={({ nativeEvent }) => setSelection(nativeEvent.selection)}
-          />
-          <Row wrap gap="sm">
-            {Object.entries(PLACEHOLDERS_BY_LABEL).map(([label, placeholder]) => (
-              <Chip
-                key={label}
-                icon="add"
-                label={label}
-                aria-label={`Insert ${label.toLowerCase()}`}
-                onPress={() => insertPlaceholder(placeholder)}
-              />
-            ))}
-          </Row>
-        </Form>
-      </Card>
+      <Form form={form} gap="xs">
+        <FormTextField
+          multiline
+          name="message"
+          label="Message"
+          hint="We add the link at the end."
+          maxLength={MAX_REQUEST_MESSAGE_LENGTH}
+          onSelectionChange={({ nativeEvent }) => setSelection(nativeEvent.selection)}
+        />
+        <Row wrap gap="sm">
+          {Object.entries(PLACEHOLDERS_BY_LABEL).map(([label, placeholder]) => (
+            <Chip
+              key={label}
+              icon="add"
+              label={label}
+              aria-label={`Insert ${label.toLowerCase()}`}
+              onPress={() => insertPlaceholder(placeholder)}
+            />
+          ))}
+        </Row>
+      </Form>
       <Section
         title="As a text"
         action={

@@ -70,7 +70,7 @@ export default function RequestReview({ navigation, route }) {
         empty={{
           message: "Add the person you just worked for, or let them scan a code.",
           action: {
-            label: "Show QR code",
+            label: "Show QR",
             icon: "qr-code-outline",
             onPress: () => navigation.replace("QrRequest"),
           },

@@ -6,8 +6,7 @@ import {
 } from "sentby-functions/contracts/reviewRequests.js";
 import { formatCustomerContact } from "../Customers/formatCustomerContact";
 
-const CHANNEL_VERBS = { sms: "Texted", email: "Emailed", qr: "Scanned" };
-const FAILURE_LABELS = { sms: "Text failed", email: "Email failed" };
+const CHANNEL_VERBS = { sms: "Texted", email: "Emailed", qr: "Shown" };
 
 export const CHANNEL_ICONS = {
   sms: "chatbubble-outline",
@@ -29,12 +28,9 @@ export function getRequestBadge(request) {
     : { label: "Sent", tone: "primary" };
 }
 
-/** "Texted yesterday · Luis" or "Email failed Jan 8 · Nora" */
-export function describeRequest({ channel, status, sentAt, sentByName }, timeZone) {
-  const action = (status === "failed" ? FAILURE_LABELS : CHANNEL_VERBS)[channel];
-  return [`${action} ${formatDay(sentAt, timeZone)}`, getFirstName(sentByName)]
-    .filter(Boolean)
-    .join(" · ");
+/** "Texted by Luis · yesterday" */
+export function describeRequest({ channel, sentAt, sentByName }, timeZone) {
+  return `${CHANNEL_VERBS[channel]} by ${getFirstName(sentByName)} · ${formatDay(sentAt, timeZone)}`;
 }
 
 /** Returns why `customer` cannot be texted or emailed now, or else their phone number or email. */

@@ -1,6 +1,6 @@
 import { formatDay } from "sentby-functions/contracts/formatting.js";
 import { getFirstName } from "sentby-functions/contracts/names.js";
-import { useConfirm } from "../../../components/composites/DialogHost/useConfirm";
+import { useConfirmedOperation } from "../../../components/composites/DialogHost/useConfirmedOperation";
 import ListRow from "../../../components/composites/ListRow";
 import OperationButton from "../../../components/composites/OperationButton";
 import OperationNotice from "../../../components/composites/OperationNotice";
@@ -10,28 +10,29 @@ import ButtonRow from "../../../components/primitives/ButtonRow";
 import Card from "../../../components/primitives/Card";
 import Text from "../../../components/primitives/Text";
 import { useAccount } from "../../../store/hooks/useAccount";
-import { useOperation } from "../../../store/hooks/useOperation";
 import { useDisclosure } from "../../../utils/useDisclosure";
 import ReplySheet from "./ReplySheet";
 
 export default function ReplySection({ review }) {
   const { business, timeZone } = useAccount();
-  const confirm = useConfirm();
-  const deleteOperation = useOperation("deleteReviewReply");
+  const deleteOperation = useConfirmedOperation("deleteReviewReply");
   const replySheet = useDisclosure();
   const { reply } = review;
   const { blocker } = deleteOperation;
   const logo = <Avatar square name={business.name} imageUrl={business.logoUrl} />;
 
-  async function deleteReply() {
-    const isConfirmed = await confirm({
+  function deleteReply() {
+    const dialog = {
       title: `Delete your reply to ${getFirstName(review.customerName)}?`,
       message: "It disappears from your public page. The review stays.",
       confirmLabel: "Delete reply",
       destructive: true,
-    });
-    if (!isConfirmed) return;
-    await deleteOperation.execute({ reviewId: review.id }, { successMessage: "Reply deleted" });
+    };
+    deleteOperation.confirmAndExecute(
+      dialog,
+      { reviewId: review.id },
+      { successMessage: "Reply deleted" },
+    );
   }
 
   return (
@@ -42,7 +43,7 @@ export default function ReplySection({ review }) {
             padded={false}
             leading={logo}
             title="Your public reply"
-            subtitle={`${reply.authorName}, ${formatDay(reply.repliedAt, timeZone)}`}
+            subtitle={`${reply.authorName} · ${formatDay(reply.repliedAt, timeZone)}`}
           />
           <Text selectable>{reply.text}</Text>
           {deleteOperation.error ? <OperationNotice operation={deleteOperation} /> : null}

@@ -30,7 +30,7 @@ export default function ReviewOrigin({ review }) {
         <ListRow
           leading={<IconTile icon="paper-plane-outline" />}
           title={`Requested by ${request.sentByName}`}
-          subtitle={`${CHANNEL_LABELS[request.channel]}, ${formatDateTime(request.sentAt, timeZone)}`}
+          subtitle={`${CHANNEL_LABELS[request.channel]} · ${formatDateTime(request.sentAt, timeZone)}`}
         />
       ) : null}
       {review.requestId ? null : (

@@ -11,6 +11,7 @@ import { useSummary } from "../../../store/hooks/useSummary";
 import { useDisclosure } from "../../../utils/useDisclosure";
 import { useListSelection } from "../../../utils/useListSelection";
 import PendingRequestList from "../Requests/PendingRequestList";
+import { useRequestAction } from "../Requests/useRequestAction";
 import ModerationBlockerNotice from "./ModerationBlockerNotice";
 import ReviewCard from "./ReviewCard";
 import ReviewDetailBody from "./ReviewDetailBody";
@@ -30,6 +31,7 @@ export default function Reviews({ navigation, route }) {
   const [publishedFilter, setPublishedFilter] = useState("all");
   const list = useList(getTabQuery(businessId, tab, publishedFilter));
   const { selectedId, select, isSplit } = useListSelection("ReviewDetail", "reviewId");
+  const requestAction = useRequestAction();
   const shareSheet = useDisclosure();
 
   // When the selected review leaves the list, as after an approval, the first one replaces it.
@@ -38,10 +40,6 @@ export default function Reviews({ navigation, route }) {
     if (isSplit) select(visibleId);
   }, [isSplit, select, visibleId]);
 
-  const requestAction = {
-    label: "Request a review",
-    onPress: () => navigation.navigate("RequestReview"),
-  };
   const requestsPrompt = {
     icon: "paper-plane-outline",
     title: "Finished another job?",
