@@ -17,8 +17,8 @@ import { getArea } from "./getArea";
 import Overlays from "./Overlays";
 import { createStyles } from "./styles";
 
-function buildInitialState(initialRouteName) {
-  return initialRouteName ? { routes: [{ name: "Tabs" }, { name: initialRouteName }] } : undefined;
+function buildInitialState({ initialRouteName: name, initialRouteParams: params }) {
+  return name ? { routes: [{ name: "Tabs" }, { name, params }] } : undefined;
 }
 
 export default function RootNavigator({ navigationRef: providedNavigationRef }) {
@@ -30,7 +30,7 @@ export default function RootNavigator({ navigationRef: providedNavigationRef }) 
   const navigationRef = providedNavigationRef ?? ownNavigationRef;
   const screenRef = useRef(null);
   const account = useAccount();
-  const initialRouteName = useSelector(({ session }) => session.initialRouteName);
+  const session = useSelector((state) => state.session);
   const loadingQuery = useAccountSync();
   const area = getArea(account);
   usePushMessages();
@@ -53,7 +53,7 @@ export default function RootNavigator({ navigationRef: providedNavigationRef }) 
         key={accountKey}
         ref={navigationRef}
         theme={theme.navigation}
-        initialState={area === "business" ? buildInitialState(initialRouteName) : undefined}
+        initialState={area === "business" ? buildInitialState(session) : undefined}
         onReady={recordCurrentRoute}
         onStateChange={recordCurrentRoute}
       >

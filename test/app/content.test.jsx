@@ -1,21 +1,14 @@
-import { fireEvent, screen, userEvent, waitFor } from "@testing-library/react-native";
+import { screen, waitFor } from "@testing-library/react-native";
 import { createFakeServices } from "../../dev/fakes/app/createFakeServices";
 import { backend } from "../support/app/backend";
+import { fillField, pressButton, pressSwitch } from "../support/app/interactions";
 import { renderApp } from "../support/app/renderApp";
 
 const DEAL = { type: "deal", title: "$25 off", body: "Any drain." };
 
-async function press(name, role = "button") {
-  await userEvent.press(await screen.findByRole(role, { name }));
-}
-
-async function enterText(label, text) {
-  fireEvent.changeText(await screen.findByLabelText(label), text);
-}
-
 async function pickValue(mode, text) {
-  await enterText(`Picker ${mode}`, text);
-  await press(`Confirm ${mode}`);
+  await fillField(`Picker ${mode}`, text);
+  await pressButton(`Confirm ${mode}`);
 }
 
 async function createFollowerFixture() {
@@ -30,15 +23,15 @@ async function createFollowerFixture() {
 test("publishes a deal with a photo after a preview, lasting through its end date", async () => {
   const { owner, listRecords } = await backend.createEmptyBusinessFixture();
   await renderApp({ client: owner, route: "Publish" });
-  await enterText("Title", DEAL.title);
-  await enterText(/^Limit/, "1,000");
-  await press("Add photo");
-  await press("End date");
+  await fillField("Title", DEAL.title);
+  await fillField(/^Limit/, "1,000");
+  await pressButton("Add photo");
+  await pressButton("End date");
   await pickValue("date", "2040-01-31");
-  await press("Preview and publish");
+  await pressButton("Preview and publish");
   await screen.findByText("Until Jan 31, 2040 · 1,000 left");
 
-  await press("Publish");
+  await pressButton("Publish");
 
   expect(await screen.findByRole("tab", { name: "Live, 1", selected: true })).toBeOnTheScreen();
   const [deal] = await listRecords("content");
@@ -53,12 +46,12 @@ test("keeps 7:30 across a daylight-saving change on a phone in another zone", as
   const device = createFakeServices();
   device.locale.setLocale({ countryCode: "AU", timeZone: "Australia/Sydney" });
   await renderApp({ client: owner, device, route: "Publish", params: { contentId } });
-  await press("Goes live, Mar 9, 2040, 7:30 AM");
+  await pressButton("Goes live, Mar 9, 2040, 7:30 AM");
   await pickValue("date", "2040-03-12");
-  await press("Confirm time");
-  await press("Preview and schedule");
+  await pressButton("Confirm time");
+  await pressButton("Preview and schedule");
 
-  await press("Schedule");
+  await pressButton("Schedule");
 
   expect(await screen.findByText("Goes live Mar 12, 2040, 7:30 AM")).toBeOnTheScreen();
   const content = await getRecord("content", contentId);
@@ -70,10 +63,10 @@ test("shifts no date in a title edit", async () => {
   const dates = { publishAt: 2214000012345, startsAt: 2215000012345, endsAt: 2225000012345 };
   const { contentId } = await owner.createContent({ ...DEAL, ...dates });
   await renderApp({ client: owner, route: "Posts" });
-  await press("Edit");
-  await enterText("Title", "$30 off");
+  await pressButton("Edit");
+  await fillField("Title", "$30 off");
 
-  await press("Save changes");
+  await pressButton("Save changes");
 
   await screen.findByText("Changes saved");
   const content = await getRecord("content", contentId);
@@ -86,12 +79,12 @@ test("shifts no date in a title edit", async () => {
 test("clears a schedule error when scheduling is turned off", async () => {
   const { owner } = await backend.createEmptyBusinessFixture();
   await renderApp({ client: owner, route: "Publish" });
-  await enterText("Title", DEAL.title);
-  await press("Schedule for later", "switch");
-  await press("Preview and schedule");
+  await fillField("Title", DEAL.title);
+  await pressSwitch("Schedule for later");
+  await pressButton("Preview and schedule");
   await screen.findByText("Choose when it goes live.");
 
-  await press("Schedule for later", "switch");
+  await pressSwitch("Schedule for later");
 
   expect(screen.queryByText("Check the dates above.")).toBeNull();
 });
@@ -99,26 +92,39 @@ test("clears a schedule error when scheduling is turned off", async () => {
 test("locks publishing but saves a draft without a subscription", async () => {
   const { owner } = await backend.createEmptyBusinessFixture({ subscriptionStatus: "past_due" });
   await renderApp({ client: owner, route: "Posts" });
-  await press("New post");
-  await enterText("Title", DEAL.title);
+  await pressButton("New post");
+  await fillField("Title", DEAL.title);
   expect(screen.getByRole("button", { name: "Preview and publish" })).toBeDisabled();
 
-  await press("Save draft");
+  await pressButton("Save draft");
 
   await screen.findByText("Draft saved");
-  await press(/1 draft/);
+  await pressButton(/1 draft/);
   expect(await screen.findByText(DEAL.title)).toBeOnTheScreen();
+});
+
+test.each([
+  [1, "Deal · first customer", /0 of 1 used/],
+  [1000, "Deal · first 1,000 customers", /0 of 1,000 used/],
+])("words a limit of %i on a deal's card", async (redemptionLimit, typeLine, usagePattern) => {
+  const { owner } = await backend.createEmptyBusinessFixture();
+  await owner.createContent({ ...DEAL, redemptionLimit });
+
+  await renderApp({ client: owner, route: "Posts", params: { tab: "live" } });
+
+  expect(await screen.findByText(typeLine)).toBeOnTheScreen();
+  expect(screen.getByText(usagePattern)).toBeOnTheScreen();
 });
 
 test("deletes a live deal after a confirmation that names it", async () => {
   const { owner } = await backend.createEmptyBusinessFixture();
   await owner.createContent(DEAL);
   await renderApp({ client: owner, route: "Posts", params: { tab: "live" } });
-  await press(`More actions for ${DEAL.title}`);
-  await press("Delete");
+  await pressButton(`More actions for ${DEAL.title}`);
+  await pressButton("Delete");
   await screen.findByText("Delete “$25 off”?");
 
-  await press("Delete");
+  await pressButton("Delete");
 
   expect(await screen.findByText("Nothing live yet")).toBeOnTheScreen();
 });
@@ -128,19 +134,42 @@ test("opens a deal's page from its notification in the personal account", async 
   const { contentId } = await owner.createContent(DEAL);
   const { services } = await renderApp({ client: follower, isPersonal: true });
 
-  await press(DEAL.title);
+  await pressButton(DEAL.title);
 
   const url = `${services.config.pagesBaseUrl}/b/${businessId}/deals/${contentId}`;
   expect(services.links.calls).toEqual([{ type: "page", url }]);
 });
 
+test("opens a review from its notification in the personal account", async () => {
+  const { owner, addReview } = await backend.createBusinessFixture();
+  await addReview({ stars: 4, text: "Tidy work." });
+  const app = await renderApp({ client: owner, isPersonal: true });
+
+  await pressButton(/New 4-star review/);
+
+  expect(await screen.findByText("Tidy work.")).toBeOnTheScreen();
+  expect(app.getRouteName()).toBe("ReviewDetail");
+});
+
+test("says so when a live item's link cannot be shared", async () => {
+  const { owner } = await backend.createEmptyBusinessFixture();
+  const { contentId } = await owner.createContent(DEAL);
+  const device = createFakeServices();
+  device.sharing.shareUrl = () => Promise.reject(new Error("The share sheet is unavailable"));
+  await renderApp({ client: owner, device, route: "ContentDetail", params: { contentId } });
+
+  await pressButton("Share link");
+
+  expect(await screen.findByRole("button", { name: "Retry" })).toBeOnTheScreen();
+});
+
 test("saves settings per type and per business to the user's document", async () => {
   const { follower, businessId, getSettings } = await createFollowerFixture();
   await renderApp({ client: follower, isPersonal: true });
-  await press("Notification settings");
+  await pressButton("Notification settings");
 
-  await press("Tips", "switch");
-  await press("Cedar Plumbing", "switch");
+  await pressSwitch("Tips");
+  await pressSwitch("Cedar Plumbing");
 
   await waitFor(async () =>
     expect(await getSettings()).toMatchObject({
@@ -154,9 +183,9 @@ test("saves settings per type and per business to the user's document", async ()
 test("unfollows a business", async () => {
   const { follower, listRecords } = await createFollowerFixture();
   await renderApp({ client: follower, isPersonal: true, route: "NotificationSettings" });
-  await press("Unfollow Cedar Plumbing");
+  await pressButton("Unfollow Cedar Plumbing");
 
-  await press("Unfollow");
+  await pressButton("Unfollow");
 
   expect(await screen.findByText("You don’t follow anyone yet")).toBeOnTheScreen();
   expect(await listRecords("followers")).toHaveLength(0);

@@ -6,12 +6,8 @@ import { createFakeServices } from "../../dev/fakes/app/createFakeServices";
 import { useTextDraft } from "../../src/screens/signed-in/Team/mutations";
 import { ServicesContext } from "../../src/services/ServicesContext";
 import { backend } from "../support/app/backend";
-import { fillField, pressButton, waitForRoute } from "../support/app/interactions";
+import { fillField, pressButton, pressSwitch, waitForRoute } from "../support/app/interactions";
 import { renderApp, TABLET_WINDOW } from "../support/app/renderApp";
-
-async function pressSwitch(name) {
-  await userEvent.press(await screen.findByRole("switch", { name }));
-}
 
 describe("team", () => {
   test("invites the chosen address of a phone contact with the chosen permissions", async () => {
@@ -93,6 +89,28 @@ describe("team", () => {
 
     await screen.findByText(/You need the “Manage team” permission/);
     expect(screen.getByRole("button", { name: "Send invitation" })).toBeDisabled();
+  });
+
+  test("disables Leave team for the only owner, with the reason", async () => {
+    const { owner, addMember } = await backend.createEmptyBusinessFixture();
+    await addMember();
+
+    await renderApp({ client: owner, route: "Member", params: { membershipId: owner.userId } });
+
+    await screen.findByText(/You’re the only owner/);
+    expect(screen.getByRole("button", { name: "Leave team" })).toBeDisabled();
+  });
+
+  test("lets an owner leave once there is a second owner", async () => {
+    const { owner, addMember } = await backend.createEmptyBusinessFixture();
+    await owner.makeOwner({ membershipId: (await addMember()).userId });
+    const params = { membershipId: owner.userId };
+    const app = await renderApp({ client: owner, route: "Member", params });
+
+    await pressButton("Leave team");
+    await pressButton("Leave");
+
+    await waitForRoute(app, "AccountPicker");
   });
 
   test("returns a removed member's open app to the account picker", async () => {

@@ -4,6 +4,10 @@ export async function pressButton(name) {
   await userEvent.press(await screen.findByRole("button", { name }));
 }
 
+export async function pressSwitch(name) {
+  await userEvent.press(await screen.findByRole("switch", { name }));
+}
+
 export async function fillField(label, text) {
   fireEvent.changeText(await screen.findByLabelText(label), text);
 }

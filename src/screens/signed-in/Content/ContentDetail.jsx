@@ -10,6 +10,7 @@ import Card from "../../../components/primitives/Card";
 import IconButton from "../../../components/primitives/IconButton";
 import { useServices } from "../../../services/ServicesContext";
 import { useAccount } from "../../../store/hooks/useAccount";
+import { useDeviceAction } from "../../../store/hooks/useDeviceAction";
 import ContentPreview from "./ContentPreview";
 import HoldNotice from "./HoldNotice";
 import { useContentActions } from "./mutations";
@@ -28,10 +29,9 @@ export default function ContentDetail({ content, onDeleted }) {
   const { publishOperation, deleteOperation, publishNow, deleteContent, openEditor } =
     useContentActions(content, { onDeleted });
   const canPublish = isUnpublished(content);
-
-  function shareLink() {
-    sharing.shareUrl(`${config.pagesBaseUrl}${getContentPagePath(businessId, content)}`);
-  }
+  const shareAction = useDeviceAction(() =>
+    sharing.shareUrl(`${config.pagesBaseUrl}${getContentPagePath(businessId, content)}`),
+  );
 
   return (
     <>
@@ -47,6 +47,7 @@ export default function ContentDetail({ content, onDeleted }) {
           hideOffline
           operations={canPublish ? [deleteOperation, publishOperation] : [deleteOperation]}
         />
+        <OperationNotice operation={shareAction} />
         <ButtonRow>
           {canPublish ? (
             <OperationButton
@@ -57,7 +58,7 @@ export default function ContentDetail({ content, onDeleted }) {
             />
           ) : null}
           {content.status === "live" ? (
-            <Button icon="share-outline" label="Share link" onPress={shareLink} />
+            <Button icon="share-outline" label="Share link" onPress={() => shareAction.execute()} />
           ) : null}
           <Button variant="tonal" label="Edit" onPress={openEditor} />
           <IconButton

@@ -39,14 +39,21 @@ const PROMPT = {
   message: "Choose a post to see it the way customers do.",
 };
 
+/** The notice sits above the list, away from any action, so it names the action itself. */
+function getListBlocker(blocker) {
+  // The offline banner already says why actions are disabled offline.
+  if (!blocker || blocker.reason === "offline") return null;
+  return blocker.reason === "subscription_inactive"
+    ? { ...blocker, message: "Publishing needs an active subscription." }
+    : blocker;
+}
+
 /** The items of one `status`, beside the selected item's preview on wide screens. */
 export default function ContentList({ status, header }) {
   const navigation = useNavigation();
   const { businessId } = useAccount();
   const list = useList(getContentQuery(businessId, status));
-  const publishOperation = useOperation("publishContent");
-  // The offline banner already says why actions are disabled offline.
-  const isLocked = publishOperation.blocker && publishOperation.blocker.reason !== "offline";
+  const blocker = getListBlocker(useOperation("publishContent").blocker);
   const { selectedId, select, isSplit } = useListSelection("ContentDetail", "contentId");
   const shownContent = isSplit
     ? (list.rows.find(({ id }) => id === selectedId) ?? list.rows[0])
@@ -64,10 +71,10 @@ export default function ContentList({ status, header }) {
         rowProps={{ onSelect: select }}
         selectedId={shownContent?.id}
         header={
-          header || isLocked ? (
+          header || blocker ? (
             <>
               {header}
-              {isLocked ? <OperationNotice operation={publishOperation} /> : null}
+              <OperationNotice operation={{ blocker }} />
             </>
           ) : null
         }

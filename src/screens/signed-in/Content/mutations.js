@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import { useConfirm } from "../../../components/composites/DialogHost/useConfirm";
+import { useConfirmedOperation } from "../../../components/composites/DialogHost/useConfirmedOperation";
 import { useOperation } from "../../../store/hooks/useOperation";
 
 function getDeletionMessage({ type, status }) {
@@ -12,20 +12,19 @@ function getDeletionMessage({ type, status }) {
 
 export function useContentActions(content, { onDeleted } = {}) {
   const navigation = useNavigation();
-  const confirm = useConfirm();
   const publishOperation = useOperation("publishContent");
-  const deleteOperation = useOperation("deleteContent");
+  const deleteOperation = useConfirmedOperation("deleteContent");
   const contentId = content.id;
 
-  async function deleteContent() {
-    const isConfirmed = await confirm({
+  function deleteContent() {
+    const dialog = {
       title: `Delete “${content.title}”?`,
       message: getDeletionMessage(content),
       confirmLabel: "Delete",
       destructive: true,
-    });
-    if (!isConfirmed) return;
-    await deleteOperation.execute(
+    };
+    deleteOperation.confirmAndExecute(
+      dialog,
       { contentId },
       { successMessage: "Deleted", onSuccess: onDeleted },
     );

@@ -9,20 +9,28 @@ import {
 
 // The wording that the team sees. What customers see is in contracts/contentLabels.js.
 
-function joinLabels(...labels) {
+export function joinLabels(...labels) {
   return labels.filter(Boolean).join(" · ");
 }
 
-function formatUsage({ type, redeemedCount, redemptionLimit }) {
+/** "12 of 20 used" or "3 used", or null unless `type` is "deal". */
+export function formatUsage({ type, redeemedCount, redemptionLimit }) {
   if (type !== "deal") return null;
-  return redemptionLimit ? `${redeemedCount} of ${redemptionLimit} used` : `${redeemedCount} used`;
+  const counts = redemptionLimit ? [redeemedCount, redemptionLimit] : [redeemedCount];
+  return `${counts.map((count) => count.toLocaleString("en-US")).join(" of ")} used`;
+}
+
+function formatLimit(redemptionLimit) {
+  return redemptionLimit === 1
+    ? "first customer"
+    : `first ${formatCount(redemptionLimit, "customer")}`;
 }
 
 /** "Deal · first 20 customers", "Event · Feb 6" or "Tip" */
 export function formatTypeLine({ type, redemptionLimit, startsAt }, timeZone) {
   return joinLabels(
     CONTENT_TYPE_LABELS[type],
-    redemptionLimit && `first ${formatCount(redemptionLimit, "customer")}`,
+    redemptionLimit && formatLimit(redemptionLimit),
     type === "event" && startsAt && formatDate(startsAt, timeZone),
   );
 }

@@ -9,7 +9,7 @@ import Card from "../../../components/primitives/Card";
 import IconTile from "../../../components/primitives/IconTile";
 import Text from "../../../components/primitives/Text";
 import { useServices } from "../../../services/ServicesContext";
-import { useDeviceAction } from "../../../store/hooks/useDeviceAction";
+import { useOpenPage } from "../../../utils/useOpenPage";
 import { useGroupAction } from "./mutations";
 
 const STATUS_BADGES = {
@@ -19,11 +19,9 @@ const STATUS_BADGES = {
 
 /** `status` is that of the business's group membership, or undefined without one. */
 export default function GroupCard({ groupId, name, subtitle, description, status }) {
-  const { config, links } = useServices();
+  const { config } = useServices();
   const { operation, ...buttonProps } = useGroupAction({ groupId, name, status });
-  const openAction = useDeviceAction(() =>
-    links.openPage(`${config.pagesBaseUrl}${getGroupPagePath(groupId)}`),
-  );
+  const openPage = useOpenPage();
 
   return (
     <Card>
@@ -34,15 +32,13 @@ export default function GroupCard({ groupId, name, subtitle, description, status
         subtitle={<StatusLine badge={STATUS_BADGES[status]} caption={subtitle} />}
       />
       {description ? <Text tone="secondary">{description}</Text> : null}
-      {operation.error || openAction.error ? (
-        <OperationNotice operations={[operation, openAction]} />
-      ) : null}
+      {operation.error ? <OperationNotice operation={operation} /> : null}
       <ButtonRow equal>
         <Button
           variant="tonal"
           label="View page"
           aria-label={`View page, ${name}`}
-          onPress={() => openAction.execute()}
+          onPress={() => openPage(`${config.pagesBaseUrl}${getGroupPagePath(groupId)}`)}
         />
         <OperationButton
           operation={operation}

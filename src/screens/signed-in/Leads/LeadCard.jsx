@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { formatAge } from "sentby-functions/contracts/formatting.js";
 import { getFirstName } from "sentby-functions/contracts/names.js";
-import { useConfirm } from "../../../components/composites/DialogHost/useConfirm";
+import { useConfirmedOperation } from "../../../components/composites/DialogHost/useConfirmedOperation";
 import ListRow from "../../../components/composites/ListRow";
 import OperationButton from "../../../components/composites/OperationButton";
 import OperationNotice from "../../../components/composites/OperationNotice";
@@ -30,10 +30,9 @@ function describeAcceptance(lead, { isNewCustomer, referralOutcome }) {
 
 export default function LeadCard({ row: lead }) {
   const navigation = useNavigation();
-  const confirm = useConfirm();
   const { timeZone } = useAccount();
   const acceptOperation = useOperation("acceptLead");
-  const dismissOperation = useOperation("dismissLead");
+  const dismissOperation = useConfirmedOperation("dismissLead");
   const { id: leadId, name, message } = lead;
 
   function acceptLead() {
@@ -46,15 +45,15 @@ export default function LeadCard({ row: lead }) {
     );
   }
 
-  async function dismissLead() {
-    const isConfirmed = await confirm({
+  function dismissLead() {
+    const dialog = {
       title: `Dismiss ${name}?`,
       message: "Their request is deleted, with the contact details in it. They won’t be told.",
       confirmLabel: "Dismiss",
       cancelLabel: "Keep it",
       destructive: true,
-    });
-    if (isConfirmed) dismissOperation.execute({ leadId }, { successMessage: "Request dismissed" });
+    };
+    dismissOperation.confirmAndExecute(dialog, { leadId }, { successMessage: "Request dismissed" });
   }
 
   return (

@@ -6,33 +6,47 @@ import ListRow from "../../../components/composites/ListRow";
 import IconTile from "../../../components/primitives/IconTile";
 import { useServices } from "../../../services/ServicesContext";
 import { selectAccount } from "../../../store/sessionSlice";
+import { useOpenPage } from "../../../utils/useOpenPage";
 
-const TILES_BY_KIND = {
-  review: { icon: "star-outline", tone: "warning" },
-  content_held: { icon: "pause-circle-outline", tone: "warning" },
+const TEAM_NOTICES_BY_KIND = {
+  review: { icon: "star-outline", routeName: "ReviewDetail", paramName: "reviewId" },
+  content_held: {
+    icon: "pause-circle-outline",
+    routeName: "ContentDetail",
+    paramName: "contentId",
+  },
 };
 
-/** A publication opens its public page. A notice about the user's own business switches to it. */
+/** A publication opens its public page. A team notice opens its review or item in that business. */
 export default function NotificationRow({ row }) {
   const { kind, contentType, title, body, businessId, businessName, refId, createdAt } = row;
-  const { config, links } = useServices();
+  const { config } = useServices();
+  const openPage = useOpenPage();
   const dispatch = useDispatch();
   const isPublication = kind === "content";
+  const teamNotice = TEAM_NOTICES_BY_KIND[kind];
+  const tile = isPublication
+    ? CONTENT_TYPE_TILES[contentType]
+    : { icon: teamNotice.icon, tone: "warning" };
 
   function openNotification() {
     if (isPublication) {
       const path = getContentPagePath(businessId, { id: refId, type: contentType });
-      links.openPage(`${config.pagesBaseUrl}${path}`);
+      openPage(`${config.pagesBaseUrl}${path}`);
     } else {
-      dispatch(selectAccount({ businessId }));
+      dispatch(
+        selectAccount({
+          businessId,
+          initialRouteName: teamNotice.routeName,
+          initialRouteParams: { [teamNotice.paramName]: refId },
+        }),
+      );
     }
   }
 
   return (
     <ListRow
-      leading={
-        <IconTile {...(isPublication ? CONTENT_TYPE_TILES[contentType] : TILES_BY_KIND[kind])} />
-      }
+      leading={<IconTile {...tile} />}
       overline={`${businessName} · ${formatAge(createdAt)}`}
       title={title}
       subtitle={isPublication ? `New ${CONTENT_TYPE_LABELS[contentType].toLowerCase()}` : body}

@@ -10,13 +10,14 @@ import Stack from "../../../components/primitives/Stack";
 import Text from "../../../components/primitives/Text";
 import { useServices } from "../../../services/ServicesContext";
 import { useDeviceAction } from "../../../store/hooks/useDeviceAction";
+import { useOpenPage } from "../../../utils/useOpenPage";
 import AddLogoButton from "./AddLogoButton";
 
 export default function PageCard({ business, canEdit }) {
-  const { config, links, sharing } = useServices();
+  const { config, sharing } = useServices();
   const pageUrl = getPublicPageUrl(config.pagesBaseUrl, business.id);
   const shareAction = useDeviceAction(() => sharing.shareUrl(pageUrl));
-  const openAction = useDeviceAction(() => links.openPage(pageUrl));
+  const openPage = useOpenPage();
 
   return (
     <Card>
@@ -38,10 +39,10 @@ export default function PageCard({ business, canEdit }) {
           variant="tonal"
           label="View page"
           icon="open-outline"
-          onPress={() => openAction.execute()}
+          onPress={() => openPage(pageUrl)}
         />
       </ButtonRow>
-      <OperationNotice operations={[shareAction, openAction]} />
+      <OperationNotice operation={shareAction} />
       {canEdit && !business.logoUrl ? <AddLogoButton /> : null}
     </Card>
   );

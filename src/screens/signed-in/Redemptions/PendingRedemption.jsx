@@ -12,7 +12,8 @@ import RedemptionSummary from "./RedemptionSummary";
 
 export default function PendingRedemption({ redemption, showsTerms = false, onDecided }) {
   const { businessId, timeZone } = useAccount();
-  const { isLargeText } = useLayout();
+  const { isLargeText, isNarrow } = useLayout();
+  const isStacked = isLargeText || isNarrow;
   const { data: deal } = useDocument(getRecordPath(businessId, "content", redemption.contentId));
   const codeBadge = <Badge label={redemption.code} />;
 
@@ -23,9 +24,9 @@ export default function PendingRedemption({ redemption, showsTerms = false, onDe
         customerName={redemption.customerName}
         contentTitle={deal?.title ?? redemption.contentTitle}
         detail={deal && describeDealUsage(deal, timeZone)}
-        action={isLargeText ? null : codeBadge}
+        action={isStacked ? null : codeBadge}
       />
-      {isLargeText ? codeBadge : null}
+      {isStacked ? codeBadge : null}
       {showsTerms && deal?.dealTerms ? (
         <Text>
           <Strong>Terms:</Strong> {deal.dealTerms}

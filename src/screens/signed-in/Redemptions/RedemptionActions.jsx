@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import { useConfirm } from "../../../components/composites/DialogHost/useConfirm";
+import { useConfirmedOperation } from "../../../components/composites/DialogHost/useConfirmedOperation";
 import OperationButton from "../../../components/composites/OperationButton";
 import OperationNotice from "../../../components/composites/OperationNotice";
 import Button from "../../../components/primitives/Button";
@@ -11,10 +11,9 @@ const REASONS_FIXED_BY_EDITING = ["redemption_limit_reached", "deal_ended", "dea
 
 export default function RedemptionActions({ redemption, onDecided }) {
   const navigation = useNavigation();
-  const confirm = useConfirm();
   const { hasPermission } = useAccount();
   const confirmOperation = useOperation("confirmRedemption");
-  const declineOperation = useOperation("declineRedemption");
+  const declineOperation = useConfirmedOperation("declineRedemption");
   const { id: redemptionId, contentId, contentTitle, customerName } = redemption;
   const failedOperation = [declineOperation, confirmOperation].find(({ error }) => error);
   const canFixByEditing =
@@ -26,17 +25,20 @@ export default function RedemptionActions({ redemption, onDecided }) {
     confirmOperation.execute({ redemptionId }, { successMessage, onSuccess: onDecided });
   }
 
-  async function declineRedemption() {
-    const isConfirmed = await confirm({
+  function declineRedemption() {
+    const dialog = {
       title: `Decline ${customerName}’s code?`,
       message: `This code for “${contentTitle}” stops working. They can ask for a new one.`,
       confirmLabel: "Decline code",
       cancelLabel: "Keep it",
       destructive: true,
-    });
-    if (!isConfirmed) return;
+    };
     const successMessage = "Code declined";
-    declineOperation.execute({ redemptionId }, { successMessage, onSuccess: onDecided });
+    declineOperation.confirmAndExecute(
+      dialog,
+      { redemptionId },
+      { successMessage, onSuccess: onDecided },
+    );
   }
 
   function editDeal() {

@@ -1,6 +1,7 @@
 import { hasEnded } from "sentby-functions/contracts/content.js";
 import { formatDay } from "sentby-functions/contracts/formatting.js";
 import { getFirstName } from "sentby-functions/contracts/names.js";
+import { formatUsage, joinLabels } from "../Content/statusLabels";
 
 function describeDates(deal, timeZone, now) {
   if (hasEnded(deal, now)) return "ended";
@@ -9,12 +10,7 @@ function describeDates(deal, timeZone, now) {
 
 /** "12 of 20 used", "3 used · ended" or "0 of 5 used · starts tomorrow" */
 export function describeDealUsage(deal, timeZone, now = Date.now()) {
-  const counts = [deal.redeemedCount, deal.redemptionLimit]
-    .filter((count) => count !== null)
-    .map((count) => count.toLocaleString("en-US"));
-  return [`${counts.join(" of ")} used`, describeDates(deal, timeZone, now)]
-    .filter(Boolean)
-    .join(" · ");
+  return joinLabels(formatUsage(deal), describeDates(deal, timeZone, now));
 }
 
 export function describeDecision({ status, confirmedByName, declineReason }) {

@@ -5,7 +5,6 @@ import Screen from "../../../components/composites/Screen";
 import Section from "../../../components/composites/Section";
 import SegmentedControl from "../../../components/composites/SegmentedControl";
 import Avatar from "../../../components/primitives/Avatar";
-import Button from "../../../components/primitives/Button";
 import IconTile from "../../../components/primitives/IconTile";
 import { useAccount } from "../../../store/hooks/useAccount";
 import { setAppearance } from "../../../store/preferencesSlice";
@@ -13,6 +12,7 @@ import { useDisclosure } from "../../../utils/useDisclosure";
 import SignOutButton from "../Accounts/SignOutButton";
 import AboutSection from "./AboutSection";
 import ContactsSection from "./ContactsSection";
+import DeletionSection from "./DeletionSection";
 import NameSheet from "./NameSheet";
 
 const APPEARANCE_OPTIONS = [
@@ -23,7 +23,7 @@ const APPEARANCE_OPTIONS = [
 
 export default function Settings({ navigation }) {
   const dispatch = useDispatch();
-  const { user, business, isOwner } = useAccount();
+  const { user } = useAccount();
   const { displayName } = user;
   const appearance = useSelector(({ preferences }) => preferences.appearance);
   const nameSheet = useDisclosure();
@@ -57,18 +57,7 @@ export default function Settings({ navigation }) {
       </Section>
       <AboutSection />
       <SignOutButton variant="tonal" />
-      {isOwner ? (
-        <Button
-          variant="danger"
-          label={`Delete ${business.name}`}
-          onPress={() => navigation.navigate("DeleteBusiness")}
-        />
-      ) : null}
-      <Button
-        variant="danger"
-        label="Delete account"
-        onPress={() => navigation.navigate("DeleteAccount")}
-      />
+      <DeletionSection />
       {nameSheet.isOpen ? <NameSheet displayName={displayName} onClose={nameSheet.close} /> : null}
     </Screen>
   );

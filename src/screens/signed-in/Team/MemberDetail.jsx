@@ -36,7 +36,8 @@ export default function MemberDetail({ member, onRemoved }) {
           trailing={<Badge label="Active" tone="success" />}
         />
       </Card>
-      <OperationNotice hideOffline operation={{ blocker }} />
+      {/* On the user's own page, the permissions section says why its switches are disabled. */}
+      {isSelf ? null : <OperationNotice hideOffline operation={{ blocker }} />}
       {denial && !blocker ? (
         <Notice tone="neutral" icon="lock-closed-outline" message={denial} />
       ) : null}
@@ -46,7 +47,11 @@ export default function MemberDetail({ member, onRemoved }) {
           operationName="setMemberListed"
           toInput={(listed) => ({ membershipId: member.id, listed })}
           title="Show on page"
-          subtitle={`Customers see ${shortName} on your page`}
+          subtitle={
+            isSelf && !hasPermission("manageTeam")
+              ? "Ask an owner to change this"
+              : `Customers see ${shortName} on your page`
+          }
           value={member.listed}
           disabled={denial !== null}
         />

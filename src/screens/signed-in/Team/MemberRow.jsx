@@ -1,10 +1,12 @@
 import { isOwner } from "sentby-functions/contracts/access.js";
 import { ROLE_LABELS } from "sentby-functions/contracts/team.js";
 import ListRow from "../../../components/composites/ListRow";
+import StatusLine from "../../../components/composites/StatusLine";
 import Avatar from "../../../components/primitives/Avatar";
-import Badge from "../../../components/primitives/Badge";
 import { useAccount } from "../../../store/hooks/useAccount";
 import { describePermissions, getMemberName } from "./memberLabels";
+
+const OWNER_BADGE = { label: ROLE_LABELS.owner, tone: "primary" };
 
 export default function MemberRow({ row: member, selected, onSelect }) {
   const { userId, countryCode } = useAccount();
@@ -14,8 +16,12 @@ export default function MemberRow({ row: member, selected, onSelect }) {
       chevron
       leading={<Avatar name={name} />}
       title={member.id === userId ? `${name} (you)` : name}
-      subtitle={describePermissions(member)}
-      trailing={isOwner(member) ? <Badge label={ROLE_LABELS.owner} tone="primary" /> : null}
+      subtitle={
+        <StatusLine
+          badge={isOwner(member) ? OWNER_BADGE : undefined}
+          caption={describePermissions(member)}
+        />
+      }
       selected={selected}
       onPress={() => onSelect(member.id)}
     />

@@ -14,18 +14,14 @@ import MemberRow from "./MemberRow";
 import MembershipDetail from "./MembershipDetail";
 import { getInvitationsQuery, getMembersQuery } from "./queries";
 
-const PROMPT = {
-  icon: "id-card-outline",
-  title: "No one selected",
-  message: "Choose someone to see what they can do.",
-};
-
 export default function Team({ navigation }) {
-  const { businessId, hasPermission } = useAccount();
+  const { userId, businessId, hasPermission } = useAccount();
   const canInvite = hasPermission("manageTeam");
   const members = useList(getMembersQuery(businessId));
   const invitations = useList(getInvitationsQuery(businessId));
-  const { selectedId, select, clearSelection } = useListSelection("Member", "membershipId");
+  const selection = useListSelection("Member", "membershipId");
+  const { select, clearSelection, isSplit } = selection;
+  const selectedId = selection.selectedId ?? (isSplit ? userId : null);
 
   const isAlone =
     members.rows.length === 1 && invitations.status === "ready" && invitations.rows.length === 0;
@@ -67,7 +63,7 @@ export default function Team({ navigation }) {
 
   return (
     <Screen title="Team" scroll={false} width="full">
-      <ListDetail detail={detail} prompt={PROMPT}>
+      <ListDetail detail={detail}>
         <PagedList
           grouped
           list={members}
