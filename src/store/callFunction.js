@@ -17,7 +17,7 @@ function toRequestError(error) {
   if (!error.details?.reason) return UNEXPECTED_ERROR;
   // The SDK appends the HTTP status, as in "Enter a name. [400]".
   const message = error.message.replace(/ \[\d+\]$/, "");
-  return { ...error.details, message, isRetryable: false };
+  return { isRetryable: false, ...error.details, message };
 }
 
 /** Resolves to the callable's result, or rejects with a request error (see requestErrors.js). */

@@ -4,18 +4,25 @@ import { SUBSCRIPTION_STATUSES } from "../contracts/access.js";
 import { createBusinessInputSchema, instantSchema } from "../contracts/fields.js";
 import { runBusinessTransaction, updateBusiness } from "../core/businessScope.js";
 import { queryDocuments } from "../core/documents.js";
-import { parseInput } from "../core/input.js";
+import { parseOperatorInput } from "../core/input.js";
 import { createRecord, findRecord, getCollection } from "../core/records.js";
 import { createFieldRefusal } from "../core/refusals.js";
 import { addDuration } from "../core/time.js";
 
 const MAX_CLOCK_SKEW = { minutes: 5 };
 
+// Firestore cannot store a lone surrogate.
+const externalIdSchema = z
+  .string()
+  .min(1)
+  .max(200)
+  .refine((text) => text.isWellFormed(), "Expected well-formed Unicode");
+
 const billingEventSchema = createBusinessInputSchema({
-  eventId: z.string().min(1).max(200),
+  eventId: externalIdSchema,
   status: z.enum(SUBSCRIPTION_STATUSES),
   occurredAt: z.int().pipe(instantSchema),
-  billingCustomerId: z.string().min(1).max(200).optional(),
+  billingCustomerId: externalIdSchema.optional(),
 });
 
 async function findLatestEvent(scope) {
@@ -30,7 +37,7 @@ async function findLatestEvent(scope) {
  * Returns `{ outcome }`: "applied", or "duplicate" or "stale" for an ignored event.
  */
 export async function applyBillingEvent(services, input) {
-  const { businessId, billingCustomerId, ...event } = parseInput(billingEventSchema, input);
+  const { businessId, billingCustomerId, ...event } = parseOperatorInput(billingEventSchema, input);
   // An event from the future would make every real event before that time stale.
   if (event.occurredAt > addDuration(services.clock.getNow(), MAX_CLOCK_SKEW)) {
     const message = `occurredAt=${event.occurredAt.getTime()} is in the future`;

@@ -37,8 +37,9 @@ export async function notifyOwnersOfHold(scope, content) {
     ]);
     // The hold is stored and Home shows it, so a failed notice does not fail the job.
     for (const { status, reason } of await Promise.allSettled(sends)) {
-      if (status === "rejected")
-        logger.error(`Hold notice failed: contentId=${content.id}`, reason);
+      if (status !== "rejected") continue;
+      // The error's message is left out, because an SMTP reply can quote the recipient.
+      logger.error(`Hold notice failed: contentId=${content.id} errorCode=${reason.code}`);
     }
   });
 }

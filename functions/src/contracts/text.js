@@ -6,6 +6,9 @@ const CONTROL_CHARACTERS_EXCEPT_LINE_FEED = /(?!\n)\p{Cc}/gu;
 // Letters whose accent or ligature Unicode normalization does not separate.
 const BASE_LETTERS = { ø: "o", ł: "l", đ: "d", ı: "i", ß: "ss", æ: "ae", œ: "oe" };
 
+// Firestore refuses to query by a value over 1,500 bytes, and NFKD can expand one character to 18.
+const OVERLONG_KEY_PATTERN = /^(.{360}).+/u;
+
 export function cleanMultilineText(text) {
   return text
     .replace(INVISIBLE_CHARACTERS, "")
@@ -27,6 +30,7 @@ export function foldText(text) {
     .replace(/[øłđıßæœ]/g, (letter) => BASE_LETTERS[letter])
     .replace(/[\u0300-\u036F'’ʼ`]/g, "")
     .replace(/[^\p{L}\p{M}\p{N}]+/gu, " ")
+    .replace(OVERLONG_KEY_PATTERN, "$1")
     .trim();
 }
 

@@ -16,7 +16,7 @@ import { runTransaction } from "./transactions.js";
 const IDEMPOTENCY_RECORD_LIFETIME = { days: 7 };
 
 const requestSchema = z.object({
-  operationName: z.enum(Object.keys(operationContracts), "Unknown operationName."),
+  operationName: z.enum(Object.keys(operationContracts), "Update the Sentby app to do this."),
   input: z.unknown().optional(),
   idempotencyKey: z.string().min(1).max(200).nullish(),
 });

@@ -1,12 +1,25 @@
 import { normalizeContact, normalizeEmail, normalizePhone } from "../contracts/contacts.js";
 import { createFieldRefusal } from "./refusals.js";
 
-/** Returns `input` parsed by the zod `schema`, or throws a refusal that names the first bad field. */
-export function parseInput(schema, input) {
-  const { success, data, error } = schema.safeParse(input);
+const FALLBACK_MESSAGE = "Something here doesn’t look right. Check it and try again.";
+
+function requireParsedData({ success, data, error }) {
   if (success) return data;
   const [issue] = error.issues;
   throw createFieldRefusal(issue.path.join("."), issue.message);
+}
+
+/**
+ * Returns `input` parsed by the zod `schema`, or throws a refusal that names the first bad field.
+ * Users see the refusal, so a rule without its own message gets `FALLBACK_MESSAGE`.
+ */
+export function parseInput(schema, input) {
+  return requireParsedData(schema.safeParse(input, { error: () => FALLBACK_MESSAGE }));
+}
+
+/** Like `parseInput`, but keeps zod's technical messages, for the operator and the webhook. */
+export function parseOperatorInput(schema, input) {
+  return requireParsedData(schema.safeParse(input));
 }
 
 function requireNormalizedValue(value, fieldName, message) {

@@ -20,6 +20,12 @@ export function createNotFoundRefusal(message = "This no longer exists.") {
   return createRefusal("not_found", message, { code: "not-found" });
 }
 
+/** For a transaction that contention aborted. The same call can succeed a moment later. */
+export function createBusyRefusal() {
+  const message = "Sentby is busy right now. Try again in a moment.";
+  return createRefusal("busy", message, { code: "unavailable", isRetryable: true });
+}
+
 export function isRefusal(error) {
   return error instanceof HttpsError;
 }

@@ -1,5 +1,7 @@
 import { setWith } from "es-toolkit/compat";
-import { FieldValue } from "firebase-admin/firestore";
+import { FieldValue, GrpcStatus } from "firebase-admin/firestore";
+import { logger } from "firebase-functions";
+import { createBusyRefusal } from "./refusals.js";
 
 const MAX_ATTEMPTS = 10;
 
@@ -67,6 +69,12 @@ class DeferredTransaction {
   }
 }
 
+function throwTransactionError(error) {
+  if (error.code !== GrpcStatus.ABORTED) throw error;
+  logger.warn(`Transaction aborted after maxAttempts=${MAX_ATTEMPTS}: ${error.message}`);
+  throw createBusyRefusal();
+}
+
 /**
  * Calls `callback` with a copy of `scope` (at least `{ services }`) that also has `transaction` and
  * `now`, commits, awaits the `afterCommit` callbacks and returns the callback's result.
@@ -74,15 +82,17 @@ class DeferredTransaction {
 export async function runTransaction(scope, callback) {
   const { firestore, clock } = scope.services;
   let transaction;
-  const result = await firestore.runTransaction(
-    async (firestoreTransaction) => {
-      transaction = new DeferredTransaction(firestoreTransaction);
-      const callbackResult = await callback({ ...scope, transaction, now: clock.getNow() });
-      transaction.applyWrites();
-      return callbackResult;
-    },
-    { maxAttempts: MAX_ATTEMPTS },
-  );
+  const result = await firestore
+    .runTransaction(
+      async (firestoreTransaction) => {
+        transaction = new DeferredTransaction(firestoreTransaction);
+        const callbackResult = await callback({ ...scope, transaction, now: clock.getNow() });
+        transaction.applyWrites();
+        return callbackResult;
+      },
+      { maxAttempts: MAX_ATTEMPTS },
+    )
+    .catch(throwTransactionError);
   for (const afterCommitCallback of transaction.afterCommitCallbacks) await afterCommitCallback();
   return result;
 }

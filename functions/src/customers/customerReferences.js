@@ -58,6 +58,8 @@ function rewriteRedemption(scope, copy) {
 }
 
 function rewriteLeadReferrer(scope, { record: lead, customer }) {
+  // The same transaction deletes the erased customer's own lead, so it must not also update it.
+  if (customer.erased && lead.customerId === lead.referrerCustomerId) return;
   const changes = { referrerCustomerId: customer.id, referrerName: customer.name };
   updateRecord(scope, "leads", lead, changes);
 }

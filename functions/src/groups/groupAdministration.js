@@ -8,7 +8,7 @@ import {
 import { MAX_NAME_LENGTH } from "../contracts/limits.js";
 import { runBusinessTransaction } from "../core/businessScope.js";
 import { queryDocuments } from "../core/documents.js";
-import { parseInput } from "../core/input.js";
+import { parseOperatorInput } from "../core/input.js";
 import { deleteRecord, findRecord, updateRecord } from "../core/records.js";
 import { createNotFoundRefusal } from "../core/refusals.js";
 import { getGroupCollection } from "./groupRecords.js";
@@ -24,7 +24,7 @@ const groupSchema = z.object({
 
 /** Creates a group from the unvalidated `input` `{ name, area, townName?, description? }`. */
 export async function createGroup(services, input) {
-  const fields = parseInput(groupSchema, input);
+  const fields = parseOperatorInput(groupSchema, input);
   const reference = await getGroupCollection({ services }).add({
     ...fields,
     geohash: geohashForLocation([fields.area.lat, fields.area.lng]),

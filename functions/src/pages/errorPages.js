@@ -26,6 +26,7 @@ const PAGES_BY_STATUS = {
     title: "Something went wrong",
     message: "The problem is on our side. Try again in a minute.",
   },
+  503: { icon: "time-outline", title: "Please wait a little", message: "Try again in a moment." },
 };
 
 /** Returns the HTTP status for `error`, and logs an error that the client did not cause. */

@@ -30,7 +30,7 @@ async function reserveBulkMessage(scope, batchKey, customerId) {
       return { message: await reserveMessage(transactionScope, options) };
     });
   } catch (error) {
-    if (!isRefusal(error)) throw error;
+    if (!isRefusal(error) || error.details.isRetryable) throw error;
     const { reason, ...details } = error.details;
     return { outcome: reason, ...details };
   }
@@ -39,6 +39,23 @@ async function reserveBulkMessage(scope, batchKey, customerId) {
 async function finishBulkMessage(services, { message, ...result }) {
   if (!message) return result;
   return { ...result, outcome: (await deliverMessage(services, message)) ? "sent" : "send_failed" };
+}
+
+/** Reservations run in sequence, because each one reads and writes the daily count. */
+async function sendChunk(scope, batchKey, customerIds) {
+  const entries = [];
+  const finishEntries = () =>
+    Promise.all(entries.map((entry) => finishBulkMessage(scope.services, entry)));
+  try {
+    for (const customerId of customerIds) {
+      entries.push({ customerId, ...(await reserveBulkMessage(scope, batchKey, customerId)) });
+    }
+  } catch (error) {
+    // A repeated call reports the reserved messages as sent, so they must go out now.
+    await finishEntries();
+    throw error;
+  }
+  return finishEntries();
 }
 
 /** Returns `{ results }`, with one `{ customerId, outcome, retryAt? }` per distinct customer. */
@@ -53,14 +70,7 @@ export async function sendBulkReviewRequests(scope) {
   const batchKey = idempotencyKey ?? createToken();
   const results = [];
   for (const customerIds of chunk(uniq(input.customerIds), CONCURRENT_SEND_COUNT)) {
-    // Reservations run in sequence, because each one reads and writes the daily count.
-    const entries = [];
-    for (const customerId of customerIds) {
-      entries.push({ customerId, ...(await reserveBulkMessage(scope, batchKey, customerId)) });
-    }
-    results.push(
-      ...(await Promise.all(entries.map((entry) => finishBulkMessage(services, entry)))),
-    );
+    results.push(...(await sendChunk(scope, batchKey, customerIds)));
   }
   return { results };
 }

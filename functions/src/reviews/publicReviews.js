@@ -24,7 +24,9 @@ function toPublicReview({ business }, review) {
 }
 
 function parseCursor(cursor) {
-  const [, milliseconds, reviewId] = CURSOR_PATTERN.exec(cursor) ?? [];
+  // Cloud Functions parses a query string such as `after[a]=1` into an object.
+  const match = typeof cursor === "string" ? CURSOR_PATTERN.exec(cursor) : null;
+  const [, milliseconds, reviewId] = match ?? [];
   if (!idSchema.safeParse(reviewId).success) {
     throw createNotFoundRefusal("That page of reviews doesn’t exist.");
   }

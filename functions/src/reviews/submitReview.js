@@ -7,7 +7,7 @@ import { parseInput } from "../core/input.js";
 import { findRecord } from "../core/records.js";
 import { createNotFoundRefusal, createRefusal } from "../core/refusals.js";
 import { runTransaction } from "../core/transactions.js";
-import { createCustomerRecord, requireCustomer } from "../customers/customerRecords.js";
+import { createCustomerRecord, resolveCustomer } from "../customers/customerRecords.js";
 import { recordReferralAnswer } from "../referrals/recordReferralAnswer.js";
 import { completeRequest, resolveReviewLink } from "../requests/reviewLinks.js";
 import { createReview } from "./createReview.js";
@@ -57,10 +57,17 @@ async function tryRecordReferralAnswer(scope, answer) {
   }
 }
 
+/** A request keeps a merged customer's id until that customer's copies have been rewritten. */
+async function requireReviewer(scope, request) {
+  const customer = await resolveCustomer(scope, request.customerId);
+  if (customer.erased) throw createNotFoundRefusal("This review link no longer works.");
+  return customer;
+}
+
 async function storeSubmission(scope, request, fields) {
   const { stars, text, referrerText, submissionKey } = parseInput(formSchema, fields);
   const customer = request.customerId
-    ? await requireCustomer(scope, request.customerId)
+    ? await requireReviewer(scope, request)
     : createCustomerRecord(scope, { name: parseInput(newCustomerSchema, fields).customerName });
   completeRequest(scope, request, customer);
   const review = createReview(scope, {

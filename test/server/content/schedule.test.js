@@ -1,3 +1,5 @@
+import { jest } from "@jest/globals";
+import { logger } from "firebase-functions";
 import { formatTime } from "sentby-functions/contracts/formatting.js";
 import { resumeFanOutJobs } from "sentby-functions/followers/notifyFollowers.js";
 import { setUpBackend } from "../../support/server/setUpBackend.js";
@@ -155,6 +157,17 @@ describe("with a lapsed subscription", () => {
     const { listOwnerInbox } = await createHeldFixture();
 
     expect(await listOwnerInbox()).toHaveLength(1);
+  });
+
+  test("keeps the owner's address out of the log when SMTP refuses it", async () => {
+    mailer.sendError = new Error("550 <olivia@example.com>: no such user");
+    const errorSpy = jest.spyOn(logger, "error").mockReturnValue();
+
+    await createHeldFixture();
+
+    const logText = errorSpy.mock.calls.join();
+    errorSpy.mockRestore();
+    expect(logText).toMatch(/^Hold notice failed[^@]*$/);
   });
 
   test("keeps the item held after the subscription is active again", async () => {
