@@ -1,6 +1,7 @@
 import { View } from "react-native";
 import { useLayout } from "../../../utils/useLayout";
 import { useThemedStyles } from "../../../utils/useThemedStyles";
+import Badge from "../../primitives/Badge";
 import Icon from "../../primitives/Icon";
 import Text from "../../primitives/Text";
 import Touchable from "../../primitives/Touchable";
@@ -35,7 +36,7 @@ export default function ListRow({
   const styles = useThemedStyles(createStyles);
   const { isLargeText } = useLayout();
   // At large text sizes, trailing text would leave the title a column of single words.
-  const isTrailingBelow = isLargeText && typeof trailing === "string";
+  const isTrailingBelow = isLargeText && (typeof trailing === "string" || trailing?.type === Badge);
   const rowStyle = [
     styles.row,
     padded && styles.padded,

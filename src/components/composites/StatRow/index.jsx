@@ -8,15 +8,18 @@ import Text from "../../primitives/Text";
 import Touchable from "../../primitives/Touchable";
 
 const MIN_STAT_WIDTH = 72;
+// The header does not scroll, so its stats stay on one row and leave room for the body.
+const HEADER_TEXT_PROPS = { maxFontSizeMultiplier: 1.3 };
 
 function Stat({ value, label, icon, onPress, hint, onGradient, minWidth }) {
   const { colors } = useAppTheme();
   const style = [styles.stat, { minWidth, alignItems: onGradient ? "flex-start" : "center" }];
   const accessibleLabel = icon === "star" ? `${value} stars, ${label}` : `${value} ${label}`;
+  const textProps = onGradient ? HEADER_TEXT_PROPS : null;
   const content = (
     <>
       <Row gap="xs">
-        <Text variant="title" tone={onGradient ? "onGradient" : "default"}>
+        <Text variant="title" tone={onGradient ? "onGradient" : "default"} {...textProps}>
           {value}
         </Text>
         {icon ? (
@@ -28,6 +31,7 @@ function Stat({ value, label, icon, onPress, hint, onGradient, minWidth }) {
         weight="regular"
         align={onGradient ? undefined : "center"}
         tone={onGradient ? "onGradient" : "secondary"}
+        {...textProps}
       >
         {label}
       </Text>
@@ -55,7 +59,7 @@ function Stat({ value, label, icon, onPress, hint, onGradient, minWidth }) {
 
 export default function StatRow({ stats, onGradient = false }) {
   const { isLargeText } = useLayout();
-  const minWidth = isLargeText ? 1.8 * MIN_STAT_WIDTH : MIN_STAT_WIDTH;
+  const minWidth = isLargeText && !onGradient ? 1.8 * MIN_STAT_WIDTH : MIN_STAT_WIDTH;
   return (
     <Row wrap gap="sm" align="flex-start">
       {stats.map((stat) => (
