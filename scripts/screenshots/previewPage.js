@@ -3,7 +3,7 @@ import { LOOPBACK_ADDRESS } from "../lib/network.js";
 
 const PREVIEW_URL = `http://${LOOPBACK_ADDRESS}:${METRO_PORTS.preview}`;
 const BUNDLE_TIMEOUT_MS = 240_000;
-const LOADING_SELECTOR = '[aria-busy="true"]:visible';
+export const LOADING_SELECTOR = '[aria-busy="true"]:visible';
 const ANIMATION_DURATION_MS = 400;
 
 /** Calls a method of dev/preview/createPreviewControls.js in the page. */
@@ -39,9 +39,11 @@ export function waitForAnimations(page) {
 export async function waitForIdle(page) {
   await waitForAnimations(page);
   await page.locator(LOADING_SELECTOR).first().waitFor({ state: "detached" });
-  await page.waitForFunction(
-    () =>
-      document.fonts.status === "loaded" &&
-      [...document.images].every((image) => image.complete || image.loading === "lazy"),
-  );
+  await page.waitForFunction(() => {
+    // A lazy image outside the viewport would never load, and a full-page capture includes it.
+    for (const image of document.images) image.loading = "eager";
+    return (
+      document.fonts.status === "loaded" && [...document.images].every(({ complete }) => complete)
+    );
+  });
 }

@@ -1,10 +1,7 @@
 import { randomInt } from "node:crypto";
 import { publishDueContent } from "sentby-functions/content/jobs.js";
 import { BUSINESS_INPUT } from "../../../test/support/fixtures.js";
-
-const PHONE_ONLY = ["phone-light"];
-
-const pressButton = (page, name) => page.getByRole("button", { name }).first().click();
+import { PHONE_ONLY, pressButton } from "../sceneHelpers.js";
 
 async function openEditor({ page, navigate }, tab, title) {
   await navigate("Posts", { tab });
@@ -99,10 +96,9 @@ export default [
   { name: "publish-new", show: ({ navigate }) => navigate("Publish") },
   {
     name: "publish-preview",
-    isPublished: true,
     async show(context) {
       await fillDeal(context);
-      await pressButton(context.page, "Preview");
+      await pressButton(context.page, /^Preview/);
     },
   },
   {
@@ -149,15 +145,6 @@ export default [
       await navigate("NotificationSettings");
       await waitForIdle();
       await setOffline(true);
-    },
-  },
-  {
-    name: "public-page-posts",
-    isWebPage: true,
-    variants: ["phone-light", "phone-dark"],
-    async show({ page, pagesBaseUrl, businessId }) {
-      await page.goto(`${pagesBaseUrl}/b/${businessId}`);
-      await page.getByText("Find your main shutoff today").scrollIntoViewIfNeeded();
     },
   },
 ];

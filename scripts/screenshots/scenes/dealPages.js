@@ -3,8 +3,7 @@ import { createDealFixture } from "../../../test/support/deals.js";
 import { createFixtures, createUniqueEmail } from "../../../test/support/fixtures.js";
 import { createReferralFixture } from "../../../test/support/leads.js";
 import { getLatestCode } from "../../../test/support/oneTimeCodes.js";
-
-const PHONE_ONLY = ["phone-light"];
+import { PHONE_ONLY } from "../sceneHelpers.js";
 
 async function submitForm(page, buttonName) {
   const button = page.getByRole("button", { name: buttonName });
@@ -57,7 +56,7 @@ const scenes = [
       await submitForm(page, "Get deal");
     },
   },
-  { name: "web-deal-code", isPublished: true, show: openCode },
+  { name: "web-deal-code", show: openCode },
   {
     name: "web-deal-used",
     variants: PHONE_ONLY,
@@ -76,7 +75,7 @@ const scenes = [
       const { page } = context;
       await openReferralLink(context);
       await page.getByLabel("Your full name").fill("Nina Brooks");
-      await page.getByLabel("Phone number or email").fill("503 555 0171");
+      await page.getByLabel("Email or phone number").fill("503 555 0171");
       await submitForm(page, "Ask to be contacted");
     },
   },

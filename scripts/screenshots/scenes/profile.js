@@ -1,6 +1,4 @@
-const PHONE_ONLY = ["phone-light"];
-
-const pressButton = (page, name) => page.getByRole("button", { name }).first().click();
+import { PHONE_ONLY, pressButton } from "../sceneHelpers.js";
 
 async function scrollTo(page, text) {
   await page
@@ -36,7 +34,7 @@ export default [
   createScene("profile-google-link-refused", "BusinessProfile", {
     variants: PHONE_ONLY,
     async act({ page }) {
-      await pressButton(page, "Google review link");
+      await pressButton(page, /^Google review link/);
       await page.getByLabel("Your link").fill("harborplumbing.example/reviews");
       await pressButton(page, "Save");
       await page.getByText("Paste the review link").waitFor();
@@ -49,14 +47,14 @@ export default [
   }),
   createScene("profile-time-zone", "EditProfile", {
     variants: PHONE_ONLY,
-    act: ({ page }) => pressButton(page, "Time zone"),
+    act: ({ page }) => pressButton(page, /^Time zone/),
   }),
   createScene("opening-hours", "OpeningHours"),
   createScene("opening-hours-overlap", "OpeningHours", {
     business: "Harbor Appliance Repair",
     variants: ["phone-light", "small"],
     async act({ page }) {
-      await pressButton(page, "Opens again");
+      await pressButton(page, /^Opens again/);
       await page.getByLabel("Picker time").fill("11:00");
       await pressButton(page, "Confirm time");
       await page.getByText("Monday’s hours overlap").waitFor();

@@ -1,9 +1,6 @@
 import { createDealFixture } from "../../../test/support/deals.js";
 import { createFixtures } from "../../../test/support/fixtures.js";
-
-const PHONE_ONLY = ["phone-light"];
-
-const pressButton = (page, name) => page.getByRole("button", { name }).click();
+import { PHONE_ONLY, pressButton } from "../sceneHelpers.js";
 
 async function openScanner({ page, navigate }, permission) {
   await page.evaluate(
@@ -73,7 +70,7 @@ export default [
   },
   { name: "scan-denied", variants: PHONE_ONLY, show: (context) => openScanner(context, "denied") },
   { name: "scan-camera", show: (context) => openScanner(context, "granted") },
-  { name: "leads", isPublished: true, show: ({ navigate }) => navigate("Leads") },
+  { name: "leads", show: ({ navigate }) => navigate("Leads") },
   {
     name: "leads-empty",
     login: "newOwner",

@@ -1,6 +1,5 @@
 import { createFixtures } from "../../../test/support/fixtures.js";
-
-const PHONE_ONLY = ["phone-light"];
+import { PHONE_ONLY } from "../sceneHelpers.js";
 
 /** Returns a review link of a new business, because opening and posting change its data. */
 async function createLink(backend, { channel = "sms", hasCustomer = true } = {}) {
@@ -20,6 +19,10 @@ async function postReview(page, url, text) {
     page.waitForEvent("load"),
     page.getByRole("button", { name: "Post review" }).click(),
   ]);
+}
+
+function openPublicPage({ page, pagesBaseUrl, businessId }) {
+  return page.goto(`${pagesBaseUrl}/b/${businessId}`);
 }
 
 const scenes = [
@@ -75,16 +78,9 @@ const scenes = [
     variants: PHONE_ONLY,
     show: ({ page, pagesBaseUrl }) => page.goto(`${pagesBaseUrl}/r/unknown`),
   },
-  {
-    name: "web-business",
-    show: ({ page, pagesBaseUrl, businessId }) => page.goto(`${pagesBaseUrl}/b/${businessId}`),
-  },
-  {
-    name: "web-business-empty",
-    login: "newOwner",
-    variants: PHONE_ONLY,
-    show: ({ page, pagesBaseUrl, businessId }) => page.goto(`${pagesBaseUrl}/b/${businessId}`),
-  },
+  { name: "web-business", isPublished: true, isViewportOnly: true, show: openPublicPage },
+  { name: "web-business-full", show: openPublicPage },
+  { name: "web-business-empty", login: "newOwner", variants: PHONE_ONLY, show: openPublicPage },
   {
     name: "web-widget",
     show: ({ page, pagesBaseUrl, businessId }) =>

@@ -1,31 +1,16 @@
 import { createPermissions } from "sentby-functions/contracts/access.js";
 import { addDuration } from "sentby-functions/core/time.js";
-import { createFixtures } from "../../../test/support/fixtures.js";
-
-const PHONE_ONLY = ["phone-light"];
-
-const pressButton = (page, name) => page.getByRole("button", { name }).click();
+import { openOwnBusiness, PHONE_ONLY, pressButton } from "../sceneHelpers.js";
 
 async function openMember({ page, navigate }, name) {
   await navigate("Team");
-  await pressButton(page, name);
-}
-
-/** Opens a business of the scene's own, as a member with `permissionNames` or else as its owner. */
-async function openOwnBusiness(context, { permissionNames, ...options } = {}) {
-  const fixture = await createFixtures(context.backend).createEmptyBusinessFixture(options);
-  const client = permissionNames
-    ? await fixture.addMember({ permissionNames, displayName: "June Park" })
-    : fixture.owner;
-  await context.signIn(client.contact);
-  await context.openAccount("Cedar Plumbing");
-  return fixture;
+  await pressButton(page, new RegExp(name));
 }
 
 /** Opens a business with an expired, a declined and a failed invitation. */
 async function openInvitationStates(context) {
   const { backend } = context;
-  const { owner, businessId } = await openOwnBusiness(context);
+  const { owner, businessId } = await openOwnBusiness(context, { isEmpty: true });
   const permissions = createPermissions(["requestReviews"]);
   const inviteContact = (contact) => owner.inviteMember({ contact, permissions });
 
@@ -97,7 +82,9 @@ export default [
     variants: PHONE_ONLY,
     async show(context) {
       const permissionNames = ["manageTeam", "requestReviews"];
-      await openOwnBusiness(context, { permissionNames, subscriptionStatus: "past_due" });
+      const { addMember } = await openOwnBusiness(context, { subscriptionStatus: "past_due" });
+      await context.signIn((await addMember({ permissionNames })).contact);
+      await context.openAccount("Cedar Plumbing");
       await context.navigate("InviteMember");
     },
   },
@@ -138,9 +125,9 @@ export default [
     variants: PHONE_ONLY,
     async show({ page, navigate }) {
       await navigate("FindGroups");
-      await pressButton(page, "Search near");
+      await pressButton(page, /^Search near/);
       await page.getByLabel("Town or city").fill("boise");
-      await pressButton(page, "Boise, Idaho");
+      await pressButton(page, /^Boise, Idaho/);
       await page.getByText("No groups here yet").waitFor();
     },
   },
