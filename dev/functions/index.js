@@ -15,3 +15,5 @@ export const { requestCode, verifyCode, executeOperation, servePages, notifyFoll
 export const serveFakeBilling = onRequest({ cors: true }, (request, response) =>
   getFakeBillingApp()(request, response),
 );
+
+export { benchmark } from "./benchmarkFunctions.js";

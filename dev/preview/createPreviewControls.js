@@ -37,7 +37,9 @@ export function createPreviewControls({ services, store, navigationRef, remountA
 
   return {
     getUserId: () => auth.currentUser?.uid ?? null,
+    listRoutes: () => routes.map(({ name, areas, tab }) => ({ name, areas, isTab: Boolean(tab) })),
     signOut: endSession,
+    goBack: () => navigationRef.goBack(),
 
     async signIn(token) {
       await endSession();

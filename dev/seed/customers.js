@@ -2,14 +2,14 @@ import { runBusinessTransaction } from "sentby-functions/core/businessScope.js";
 import { createCustomerRecord } from "sentby-functions/customers/customerRecords.js";
 
 // prettier-ignore
-const FIRST_NAMES = [
+export const FIRST_NAMES = [
   "Aaron", "Beatriz", "Caleb", "Denise", "Elena", "Felix", "Gwen", "Hiro", "Imani", "José",
   "Ken", "Leah", "Marcus", "Naomi", "Owen", "Paula", "Quentin", "Renée", "Stefan", "Tessa",
   "Uma", "Victor", "Wendy", "Xavier", "Yasmin", "Zoë", "Andre", "Bridget", "Colin", "Dolores",
   "Emmett", "Farah", "Gordon", "Hannah", "Isaac", "Joanne", "Keith",
 ];
 // prettier-ignore
-const LAST_NAMES = [
+export const LAST_NAMES = [
   "Abbott", "Brennan", "Castillo", "Dawson", "Eriksen", "Fischer", "Gallagher", "Huang", "Ibarra",
   "Jensen", "Kowalski", "Lambert", "McAllister", "Nguyen", "O’Connell", "Patel", "Quinn", "Rossi",
   "Sandoval", "Tanaka", "Underwood", "Vega", "Walsh", "Yoder", "Zimmerman", "Ashford", "Boyd",

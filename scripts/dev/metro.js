@@ -5,8 +5,8 @@ import { printMetroLine } from "./output.js";
 
 export const METRO_PORTS = { phone: 8081, preview: 8082 };
 
-/** Starts Metro for the entry point in `dev/<entryName>`. */
-export function startMetro(entryName, { lanAddress }) {
+/** Starts Metro for the entry point in `dev/<entryName>`. `isProduction` selects a release build. */
+export function startMetro(entryName, { lanAddress, isProduction = false }) {
   const port = METRO_PORTS[entryName];
   return startServer({
     name: `metro-${entryName}`,
@@ -17,6 +17,7 @@ export function startMetro(entryName, { lanAddress }) {
       "--port",
       `${port}`,
       lanAddress ? "--lan" : "--localhost",
+      ...(isProduction ? ["--no-dev"] : []),
     ],
     options: {
       env: { ...EXPO_ENVIRONMENT, REACT_NATIVE_PACKAGER_HOSTNAME: lanAddress ?? LOOPBACK_ADDRESS },

@@ -4,6 +4,7 @@ import { mkdir, writeFile } from "node:fs/promises";
 import { createPagesApp } from "sentby-functions/pages/createPagesApp.js";
 import { FIRESTORE_EMULATOR_HOST } from "../../../dev/backend/addresses.js";
 import { createDevBackend } from "../../../dev/backend/createDevBackend.js";
+import { deleteProjectData } from "../../../dev/backend/deleteProjectData.js";
 import { createFixtures } from "../fixtures.js";
 
 const INDEX_USAGE_DIRECTORY = new URL("../../../.cache/index-usage/", import.meta.url);
@@ -15,11 +16,6 @@ async function saveIndexUsage(projectId) {
   );
   await mkdir(INDEX_USAGE_DIRECTORY, { recursive: true });
   await writeFile(new URL(`${projectId}.json`, INDEX_USAGE_DIRECTORY), await response.text());
-}
-
-async function deleteProjectData(projectId) {
-  const url = `http://${FIRESTORE_EMULATOR_HOST}/emulator/v1/projects/${projectId}/databases/(default)/documents`;
-  await fetch(url, { method: "DELETE" });
 }
 
 /**
