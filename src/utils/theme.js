@@ -1,5 +1,7 @@
 import { DarkTheme, DefaultTheme } from "@react-navigation/native";
-import { MD3DarkTheme, MD3LightTheme } from "react-native-paper";
+// Paper's Babel plugin cannot split out MD3LightTheme or MD3DarkTheme: importing either one would
+// bundle every Paper component.
+import { DefaultTheme as paperTheme } from "react-native-paper";
 
 export const spacing = { none: 0, xs: 4, sm: 8, md: 12, lg: 16, xl: 24 };
 export const radius = { control: 12, card: 16, sheet: 24, pill: 999 };
@@ -104,12 +106,14 @@ function createPaperFonts(baseFonts) {
   return { ...Object.fromEntries(entries), ...typography };
 }
 
-function createTheme(baseTheme, palette) {
+function createTheme(palette, { isDark }) {
+  const { surface } = palette;
   return {
-    ...baseTheme,
-    fonts: createPaperFonts(baseTheme.fonts),
+    ...paperTheme,
+    dark: isDark,
+    fonts: createPaperFonts(paperTheme.fonts),
     colors: {
-      ...baseTheme.colors,
+      ...paperTheme.colors,
       ...palette,
       onPrimaryContainer: palette.primary,
       secondaryContainer: palette.primaryContainer,
@@ -125,6 +129,16 @@ function createTheme(baseTheme, palette) {
       inverseSurface: palette.text,
       inverseOnSurface: palette.surface,
       inversePrimary: palette.primaryContainer,
+      surfaceDisabled: palette.border,
+      onSurfaceDisabled: palette.inputBorder,
+      elevation: {
+        ...paperTheme.colors.elevation,
+        level1: surface,
+        level2: surface,
+        level3: surface,
+        level4: surface,
+        level5: surface,
+      },
     },
     tones: {
       primary: { color: palette.primary, container: palette.primaryContainer },
@@ -162,11 +176,11 @@ function createNavigationTheme(baseTheme, palette) {
 }
 
 export const lightTheme = {
-  ...createTheme(MD3LightTheme, lightPalette),
+  ...createTheme(lightPalette, { isDark: false }),
   navigation: createNavigationTheme(DefaultTheme, lightPalette),
 };
 export const darkTheme = {
-  ...createTheme(MD3DarkTheme, darkPalette),
+  ...createTheme(darkPalette, { isDark: true }),
   navigation: createNavigationTheme(DarkTheme, darkPalette),
 };
 
