@@ -1,3 +1,4 @@
+import { useState } from "react";
 import { KeyboardAwareScrollView } from "react-native-keyboard-controller";
 import Animated, { LinearTransition } from "react-native-reanimated";
 import { durations } from "../../../utils/theme";
@@ -32,6 +33,8 @@ export default function PagedList({
   const styles = useThemedStyles(createStyles);
   const scrollProps = useScrollProps();
   const { rows } = list;
+  // A tall window shows the end of the first page at once; opening a screen must not read a second.
+  const [hasScrolled, setHasScrolled] = useState(false);
   useReportSavedAt(list.savedAt);
 
   function renderRow({ item, index }) {
@@ -48,6 +51,10 @@ export default function PagedList({
     );
   }
 
+  function handleScroll({ nativeEvent }) {
+    if (nativeEvent.contentOffset.y > 0) setHasScrolled(true);
+  }
+
   function handleEndReached() {
     if (list.status === "ready" && list.hasMore && !list.isLoadingMore) list.loadMore();
   }
@@ -59,7 +66,8 @@ export default function PagedList({
       itemLayoutAnimation={ROW_TRANSITION}
       skipEnteringExitingAnimations
       renderScrollComponent={renderScrollComponent}
-      onEndReached={handleEndReached}
+      onScroll={handleScroll}
+      onEndReached={hasScrolled ? handleEndReached : undefined}
       onEndReachedThreshold={0.5}
       // Clipping detaches a header that holds the focused field, which closes the keyboard.
       removeClippedSubviews={false}
