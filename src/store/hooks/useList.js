@@ -36,11 +36,13 @@ export function useList(listQuery) {
     shallowEqual,
   );
   const hasMore = page?.hasMore ?? false;
+  const isPageRequested =
+    Boolean(key) && requestedPage?.key === key && livePage?.rowLimit !== rowLimit;
 
   function loadMore() {
     // One live query has no gaps between pages. Doubling its limit keeps the reads of a long scroll
-    // proportional to the rows shown.
-    if (hasMore && isOnline && livePage?.rowLimit === rowLimit) {
+    // proportional to the rows shown. A full saved page counts too: a list reports its end once.
+    if (hasMore && isOnline && page.paths.length === rowLimit) {
       setRequestedPage({ key, rowLimit: rowLimit * 2 });
     }
   }
@@ -50,7 +52,7 @@ export function useList(listQuery) {
     status: getReadStatus({ hasData: Boolean(page), error, isOnline }),
     error,
     hasMore,
-    isLoadingMore: isOnline && !error && livePage !== null && livePage.rowLimit < rowLimit,
+    isLoadingMore: isOnline && !error && isPageRequested,
     loadMore,
     retry,
     savedAt: savedPage?.savedAt,
