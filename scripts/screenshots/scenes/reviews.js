@@ -37,7 +37,15 @@ export default [
     isPublished: true,
     variants: ["phone-light", "phone-dark", "small"],
   }),
-  createTabScene("reviews-tablet", "awaiting", { isPublished: true, variants: ["tablet"] }),
+  {
+    name: "reviews-tablet",
+    isPublished: true,
+    variants: ["tablet"],
+    async show({ page, navigate }) {
+      await navigate("Reviews");
+      await page.getByText(/referrals so far/).waitFor();
+    },
+  },
   createTabScene("reviews-published", "published"),
   createTabScene("reviews-reported", "reported", { variants: PHONE_ONLY }),
   createTabScene("reviews-empty", "awaiting", { login: "newOwner" }),

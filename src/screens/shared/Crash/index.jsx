@@ -43,7 +43,7 @@ export default function Crash({ resetErrorBoundary }) {
           icon="construct-outline"
           tone="warning"
           title="Something went wrong"
-          message="Your reviews and customers are safe. Restart to carry on."
+          message="Your reviews and customers are safe. Restart to continue."
           action={{ label: "Restart", icon: "refresh", onPress: restartApp }}
         >
           <Button variant="text" label="Report a problem" onPress={reportSheet.open} />

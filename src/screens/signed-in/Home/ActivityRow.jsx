@@ -30,7 +30,7 @@ function describeReferral({ customerName, referrerCustomerId, referrerName, refe
 }
 
 function describeRedemption({ customerName, contentTitle, confirmedByName }) {
-  const confirmation = confirmedByName && `confirmed by ${getFirstName(confirmedByName)}`;
+  const confirmation = confirmedByName && `by ${getFirstName(confirmedByName)}`;
   return {
     title: `${customerName} used a deal`,
     subtitle: [contentTitle, confirmation].filter(Boolean).join(" · "),

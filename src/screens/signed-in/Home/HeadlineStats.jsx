@@ -11,7 +11,10 @@ export default function HeadlineStats({ summary }) {
 
   const stats = [
     { value: average?.toFixed(1) ?? "–", label: formatCount(reviewCount, "review"), icon: "star" },
-    { value: referralCount, label: `${referralCount === 1 ? "referral" : "referrals"}, 90 days` },
+    {
+      value: referralCount,
+      label: `${referralCount === 1 ? "referral" : "referrals"}, 90\u00A0days`,
+    },
     { value: formatAnswerRate(requests), label: "requests answered" },
   ];
   const link = { hint: "Opens Insights", onPress: () => navigation.navigate("Insights") };

@@ -19,7 +19,7 @@ import { getActivityQuery } from "./queries";
 
 export default function Home({ navigation }) {
   const { businessId } = useAccount();
-  const { isSplit } = useLayout();
+  const { isNarrow, isSplit } = useLayout();
   const summary = useSummary();
   const activity = useList(getActivityQuery(businessId));
   const requestAction = useRequestAction();
@@ -30,13 +30,13 @@ export default function Home({ navigation }) {
         <ButtonRow>
           <Button
             label="Request review"
-            icon="paper-plane-outline"
+            icon={isNarrow ? null : "paper-plane-outline"}
             onPress={requestAction.onPress}
           />
           <Button
             variant="tonal"
             label="Show QR"
-            icon="qr-code-outline"
+            icon={isNarrow ? null : "qr-code-outline"}
             onPress={() => navigation.navigate("QrRequest")}
           />
         </ButtonRow>

@@ -20,10 +20,10 @@ function listMenuGroups({ summary, hasActiveSubscription }) {
       {
         routeName: "Redemptions",
         title: "Redemptions",
-        subtitle: "Confirm a deal",
+        subtitle: pendingRedemptionCount > 0 ? "Waiting for you" : "Confirm a deal",
         icon: "ticket-outline",
         tone: "success",
-        badgeLabel: pendingRedemptionCount > 0 && `${pendingRedemptionCount} waiting`,
+        badgeLabel: pendingRedemptionCount > 0 && String(pendingRedemptionCount),
       },
       {
         routeName: "Insights",

@@ -55,7 +55,7 @@ export default function AskPanel({ customer }) {
       {customerBlocker ? (
         <Notice tone="warning" icon="time-outline" message={customerBlocker.message} />
       ) : null}
-      {openChannels.length > 0 ? (
+      {openChannels.length > 0 && !blocker ? (
         <MessageBubble numberOfLines={PANEL_LINE_COUNT} business={business} customer={customer} />
       ) : null}
       {missingLabels.length > 0 ? (

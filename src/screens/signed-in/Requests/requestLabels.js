@@ -28,9 +28,14 @@ export function getRequestBadge(request) {
     : { label: "Sent", tone: "primary" };
 }
 
+function preventLineBreaks(text) {
+  return text.replaceAll(" ", "\u00A0");
+}
+
 /** "Texted by Luis · yesterday" */
 export function describeRequest({ channel, sentAt, sentByName }, timeZone) {
-  return `${CHANNEL_VERBS[channel]} by ${getFirstName(sentByName)} · ${formatDay(sentAt, timeZone)}`;
+  const dayText = preventLineBreaks(formatDay(sentAt, timeZone));
+  return `${CHANNEL_VERBS[channel]} by ${getFirstName(sentByName)} · ${dayText}`;
 }
 
 /** Returns why `customer` cannot be texted or emailed now, or else their phone number or email. */
@@ -39,8 +44,7 @@ export function describeAvailability(customer, { timeZone, countryCode }, now = 
   if (!(customer.cooldownEndsAt > now)) return formatCustomerContact(customer, countryCode);
   const askedText = formatDay(customer.lastRequestedAt, timeZone, now);
   const endText = formatCooldownEnd(customer.cooldownEndsAt, timeZone, now);
-  // No-break spaces keep the date on one line.
-  return `Asked ${askedText} · text or email after ${endText.replaceAll(" ", "\u00A0")}`;
+  return `Asked ${askedText} · text or email after ${preventLineBreaks(endText)}`;
 }
 
 /** Returns the `findMessageBlocker` result of each message channel for `customer`. */

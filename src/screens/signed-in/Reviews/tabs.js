@@ -7,7 +7,7 @@ import {
 /** The filters of the Published tab. Every value except "all" is a `textStatus`. */
 export const PUBLISHED_FILTERS = [
   { value: "all", label: "All" },
-  { value: "approved", label: "With text" },
+  { value: "approved", label: "Text" },
   { value: "none", label: "No text" },
   { value: "hidden", label: "Hidden" },
 ];
