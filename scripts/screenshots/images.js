@@ -11,7 +11,7 @@ const SHEET_BACKGROUND = "#8A90A8";
 
 export async function writeCompressedImage(inputPath, outputPath) {
   await mkdir(path.dirname(outputPath), { recursive: true });
-  await sharp(inputPath).png({ palette: true, quality: 90 }).toFile(outputPath);
+  await sharp(inputPath).png({ palette: true, effort: 10 }).toFile(outputPath);
 }
 
 async function writeContactSheet(imagePaths, outputPath, columnCount) {
