@@ -37,7 +37,7 @@ export default function SnackbarHost() {
 }
 
 const styles = StyleSheet.create({
-  layer: { ...StyleSheet.absoluteFill, pointerEvents: "box-none" },
+  layer: { ...StyleSheet.absoluteFill, pointerEvents: "none" },
   wrapper: { bottom: BOTTOM_OFFSET, maxWidth: sizes.dialogWidth, alignSelf: "center" },
   snackbar: { borderRadius: radius.control },
 });
