@@ -36,8 +36,10 @@ export async function sendOneTimeCode(services, { contact, purpose, clientAddres
   requireDeliveryChannel(services, contact);
   const code = String(randomInt(10 ** CODE_LENGTH)).padStart(CODE_LENGTH, "0");
   await runTransaction({ services }, async (scope) => {
-    await consumeRateLimit(scope, CONTACT_SEND_LIMIT, contact);
-    await consumeRateLimit(scope, getAddressSendLimit(services), clientAddress);
+    await Promise.all([
+      consumeRateLimit(scope, CONTACT_SEND_LIMIT, contact),
+      consumeRateLimit(scope, getAddressSendLimit(services), clientAddress),
+    ]);
     scope.transaction.set(getCodeReference(services, { contact, purpose }), {
       codeHash: hashCode(services, { contact, purpose, code }),
       deleteAt: addDuration(scope.now, { minutes: CODE_LIFETIME_MINUTES }),
@@ -53,9 +55,11 @@ export async function sendOneTimeCode(services, { contact, purpose, clientAddres
  */
 export async function verifyOneTimeCode(services, attempt, onVerified) {
   const { isValid, result } = await runTransaction({ services }, async (scope) => {
-    const countFailure = await checkRateLimit(scope, CONTACT_FAILURE_LIMIT, attempt.contact);
     const reference = getCodeReference(services, attempt);
-    const storedCode = await getDocument(scope, reference);
+    const [countFailure, storedCode] = await Promise.all([
+      checkRateLimit(scope, CONTACT_FAILURE_LIMIT, attempt.contact),
+      getDocument(scope, reference),
+    ]);
     if (storedCode?.deleteAt > scope.now && storedCode.codeHash === hashCode(services, attempt)) {
       scope.transaction.delete(reference);
       return { isValid: true, result: await onVerified(scope) };

@@ -21,8 +21,8 @@ export async function leaveReview(scope) {
   if (isActiveMember(scope.membership)) {
     throw createRefusal("own_business", "You can’t review a business whose team you’re on.");
   }
-  await consumeUnrequestedReview(scope);
+  const [customer] = await Promise.all([linkConsumer(scope), consumeUnrequestedReview(scope)]);
   const { stars, text } = scope.input;
-  const review = createReview(scope, { customer: await linkConsumer(scope), stars, text });
+  const review = createReview(scope, { customer, stars, text });
   return { reviewId: review.id };
 }

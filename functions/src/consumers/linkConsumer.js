@@ -1,6 +1,7 @@
 import { cleanSingleLineText } from "../contracts/text.js";
 import { queryDocuments } from "../core/documents.js";
 import { findRecord, getCollection, updateRecord } from "../core/records.js";
+import { preloadContactStates } from "../customers/contactStates.js";
 import { resolveCustomer } from "../customers/customerRecords.js";
 import { buildMatchQuery, createCustomerForPerson } from "../customers/matchCustomers.js";
 
@@ -29,6 +30,7 @@ async function claimOrCreateCustomer(scope) {
  * the user's full name and a verified contact, or else a new customer.
  */
 export async function linkConsumer(scope) {
+  preloadContactStates(scope, scope.user);
   const linkedCustomer = await findLinkedCustomer(scope);
   if (linkedCustomer) return linkedCustomer;
 

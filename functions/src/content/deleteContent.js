@@ -1,6 +1,6 @@
-import { runBusinessTransaction } from "../core/businessScope.js";
 import { queryDocuments } from "../core/documents.js";
 import { deleteRecord, findRecord, getCollection } from "../core/records.js";
+import { runTransaction } from "../core/transactions.js";
 import { deleteFanOutJob } from "../followers/fanOutJobs.js";
 import { deleteImage } from "../images/images.js";
 import { markRedemptionDeclined } from "../redemptions/decisions.js";
@@ -32,11 +32,11 @@ async function runDeletionChunk(scope, contentId) {
 }
 
 /** The item goes with the last chunk, so no pending redemption ever outlives its deal. */
-export async function deleteContent({ services, business, input }) {
+export async function deleteContent(scope) {
   let isDeleted = false;
   while (!isDeleted) {
-    isDeleted = await runBusinessTransaction(services, business.id, (scope) =>
-      runDeletionChunk(scope, input.contentId),
+    isDeleted = await runTransaction(scope, (chunkScope) =>
+      runDeletionChunk(chunkScope, scope.input.contentId),
     );
   }
 }

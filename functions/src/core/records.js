@@ -17,6 +17,16 @@ export function findRecord(scope, collectionName, id) {
   return getDocument(scope, getCollection(scope, collectionName).doc(id));
 }
 
+/** Saves a later `findRecord` of this transaction its own round trip. */
+export function preloadRecord(scope, collectionName, id) {
+  scope.transaction.preload(getCollection(scope, collectionName).doc(id));
+}
+
+/** True for a record that this transaction creates, to which nothing stored can refer yet. */
+export function isNewRecord(scope, collectionName, id) {
+  return scope.transaction?.isCreating(getCollection(scope, collectionName).doc(id)) ?? false;
+}
+
 export async function requireRecord(scope, collectionName, id) {
   const record = await findRecord(scope, collectionName, id);
   if (!record) throw createNotFoundRefusal();

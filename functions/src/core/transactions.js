@@ -1,3 +1,4 @@
+import DataLoader from "dataloader";
 import { setWith } from "es-toolkit/compat";
 import { FieldValue, GrpcStatus } from "firebase-admin/firestore";
 import { logger } from "firebase-functions";
@@ -7,27 +8,43 @@ const MAX_ATTEMPTS = 10;
 
 /**
  * A Firestore transaction that defers its writes until the callback returns, so domain functions
- * can read and write in any order. Reads never see the writes of the same transaction.
+ * can read and write in any order. Reads never see the writes of the same transaction, so each
+ * document is fetched once, and concurrent document reads share one round trip.
  */
 class DeferredTransaction {
   #transaction;
+  #documentLoader;
   #writes = [];
+  #createdPaths = new Set();
   #incrementsByPath = new Map();
   afterCommitCallbacks = [];
 
   constructor(transaction) {
     this.#transaction = transaction;
+    this.#documentLoader = new DataLoader((references) => transaction.getAll(...references), {
+      cacheKeyFn: ({ path }) => path,
+    });
   }
 
-  get(referenceOrQuery) {
-    return this.#transaction.get(referenceOrQuery);
+  get(query) {
+    return this.#transaction.get(query);
   }
 
   getAll(...references) {
-    return this.#transaction.getAll(...references);
+    return Promise.all(references.map((reference) => this.#documentLoader.load(reference)));
+  }
+
+  /** Adds `references` to the next round trip. The later read of each one reports any failure. */
+  preload(...references) {
+    this.#documentLoader.loadMany(references);
+  }
+
+  isCreating(reference) {
+    return this.#createdPaths.has(reference.path);
   }
 
   create(reference, fields) {
+    this.#createdPaths.add(reference.path);
     this.#writes.push(() => this.#transaction.create(reference, fields));
   }
 

@@ -1,3 +1,4 @@
+import { getContacts } from "../contracts/contacts.js";
 import { createKeyedHash } from "../core/crypto.js";
 import { getCollection } from "../core/records.js";
 
@@ -8,6 +9,11 @@ import { getCollection } from "../core/records.js";
 export function getContactStateReference(scope, contact) {
   const id = createKeyedHash(scope.services, "contactState", scope.business.id, contact);
   return getCollection(scope, "contactStates").doc(id);
+}
+
+export function preloadContactStates(scope, person) {
+  const references = getContacts(person).map((contact) => getContactStateReference(scope, contact));
+  scope.transaction.preload(...references);
 }
 
 export function optOutContacts(scope, contacts) {

@@ -3,18 +3,27 @@ import { createRecord, deleteRecord, findRecord, getCollection } from "../core/r
 import { createRefusal } from "../core/refusals.js";
 import { requireGroup } from "./groupRecords.js";
 
-async function requireGroupCapacity(scope) {
+async function countGroupMemberships(scope) {
   const snapshot = await scope.transaction.get(getCollection(scope, "groupMemberships").count());
-  if (snapshot.data().count >= MAX_GROUPS_PER_BUSINESS) {
+  return snapshot.data().count;
+}
+
+function requireGroupCapacity(membershipCount) {
+  if (membershipCount >= MAX_GROUPS_PER_BUSINESS) {
     const message = `A business can be in up to ${MAX_GROUPS_PER_BUSINESS} groups. Leave one first.`;
     throw createRefusal("group_limit_reached", message);
   }
 }
 
 export async function requestToJoinGroup(scope) {
-  const group = await requireGroup(scope, scope.input.groupId);
-  if (await findRecord(scope, "groupMemberships", group.id)) return;
-  await requireGroupCapacity(scope);
+  const { groupId } = scope.input;
+  const [group, groupMembership, membershipCount] = await Promise.all([
+    requireGroup(scope, groupId),
+    findRecord(scope, "groupMemberships", groupId),
+    countGroupMemberships(scope),
+  ]);
+  if (groupMembership) return;
+  requireGroupCapacity(membershipCount);
   createRecord(scope, "groupMemberships", {
     id: group.id,
     groupId: group.id,

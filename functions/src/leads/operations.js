@@ -1,8 +1,9 @@
 import { intersection } from "es-toolkit";
 import { getContacts } from "../contracts/contacts.js";
 import { foldText } from "../contracts/text.js";
-import { requireRecord, updateRecord } from "../core/records.js";
+import { preloadRecord, requireRecord, updateRecord } from "../core/records.js";
 import { createRefusal } from "../core/refusals.js";
+import { preloadContactStates } from "../customers/contactStates.js";
 import { resolveCustomer } from "../customers/customerRecords.js";
 import { createCustomerForPerson, findMatchingCustomer } from "../customers/matchCustomers.js";
 import { hasReferralAnswer, recordReferralAnswer } from "../referrals/recordReferralAnswer.js";
@@ -45,6 +46,9 @@ async function creditReferrer(scope, lead, customer) {
 
 async function acceptLead(scope) {
   const lead = await requirePendingLead(scope);
+  preloadContactStates(scope, lead);
+  preloadRecord(scope, "customers", lead.referrerCustomerId);
+  preloadRecord(scope, "referrers", lead.referrerCustomerId);
   const existingCustomer = await findMatchingCustomer(scope, lead);
   const customer = existingCustomer
     ? updateRecord(scope, "customers", existingCustomer, { lastActivityAt: scope.now })

@@ -1,7 +1,8 @@
 import { queryDocuments } from "../core/documents.js";
-import { createRecord, getCollection, updateRecord } from "../core/records.js";
+import { createRecord, getCollection, isNewRecord, updateRecord } from "../core/records.js";
 
 export async function hasSavedDeal(scope, { contentId, customerId }) {
+  if (isNewRecord(scope, "customers", customerId)) return false;
   const query = getCollection(scope, "dealSaves")
     .where("contentId", "==", contentId)
     .where("customerId", "==", customerId)

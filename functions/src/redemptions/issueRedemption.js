@@ -47,10 +47,11 @@ export function createRedemptionRecord(scope, { deal, customer, contactKeys, cod
 export async function issueRedemption(scope, { contentId, customer, contacts }) {
   const contactKeys = createContactKeys(scope, contentId, contacts);
   const holder = { contentId, customerId: customer.id, contactKeys };
-  const [deal, confirmedRedemption, pendingRedemption] = await Promise.all([
+  const [deal, confirmedRedemption, pendingRedemption, code] = await Promise.all([
     findRecord(scope, "content", contentId),
     findHeldRedemption(scope, "confirmed", holder),
     findHeldRedemption(scope, "pending", holder),
+    createUnusedCode(scope),
   ]);
   if (confirmedRedemption) {
     throw createRefusal(
@@ -66,6 +67,5 @@ export async function issueRedemption(scope, { contentId, customer, contacts }) 
   }
 
   await storeDealSave(scope, deal, customer);
-  const code = await createUnusedCode(scope);
   return createRedemptionRecord(scope, { deal, customer, contactKeys, code });
 }

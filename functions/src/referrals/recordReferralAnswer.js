@@ -1,6 +1,6 @@
 import { getMonthKey } from "../contracts/formatting.js";
 import { recordActivity } from "../core/activity.js";
-import { createRecord, findRecord } from "../core/records.js";
+import { createRecord, findRecord, isNewRecord } from "../core/records.js";
 import { createRefusal } from "../core/refusals.js";
 import {
   buildReferrerFields,
@@ -12,6 +12,7 @@ import { findOtherCustomers } from "./referrerLookup.js";
 import { updateTallies } from "./referrerTallies.js";
 
 export async function hasReferralAnswer(scope, customerId) {
+  if (isNewRecord(scope, "customers", customerId)) return false;
   return (await findRecord(scope, "referralAnswers", customerId)) !== null;
 }
 

@@ -20,6 +20,11 @@ function listFailedRequests(scope, customerId) {
   return queryDocuments(scope, query);
 }
 
+async function loadRecipient(scope, customerId) {
+  const customer = await requireCustomer(scope, customerId);
+  return { customer, contactStates: await loadContactStates(scope, customer) };
+}
+
 /**
  * Checks every rule for a text or email, then stores its request, cooldown and link. Every sending
  * path starts here. The request replaces the customer's failed one, which is how Retry works.
@@ -27,12 +32,11 @@ function listFailedRequests(scope, customerId) {
  */
 export async function reserveMessage(scope, { customerId, channel, isFromOwnPhone, requestId }) {
   const { business, now } = scope;
-  const [customer, dailyMessageCount, failedRequests] = await Promise.all([
-    requireCustomer(scope, customerId),
+  const [{ customer, contactStates }, dailyMessageCount, failedRequests] = await Promise.all([
+    loadRecipient(scope, customerId),
     getDailyMessageCount(scope),
     listFailedRequests(scope, customerId),
   ]);
-  const contactStates = await loadContactStates(scope, customer);
   const contact = customer[MESSAGE_CHANNELS[channel].contactType];
 
   const recipient = applyContactStates(customer, contactStates, contact);

@@ -58,6 +58,8 @@ async function endMembership(scope, member) {
 }
 
 export async function removeMember(scope) {
+  // An active membership's id is its user's id.
+  scope.transaction.preload(getUserReference(scope, scope.input.membershipId));
   await endMembership(scope, await requireEditableMember(scope));
 }
 

@@ -1,8 +1,8 @@
+import { GrpcStatus } from "firebase-admin/firestore";
 import { logger } from "firebase-functions";
 import { getContactType } from "../contracts/contacts.js";
 import { buildInvitationMessage, renderInvitationText } from "../contracts/team.js";
-import { runTransaction } from "../core/transactions.js";
-import { findRecord, updateRecord } from "../core/records.js";
+import { getCollection } from "../core/records.js";
 import { renderEmail } from "../mail/renderEmail.js";
 
 function sendMessage({ mailer, smsSender }, business, invitation) {
@@ -30,9 +30,10 @@ export async function deliverInvitation(services, business, invitation) {
     logger.warn(`Invitation send failed: membershipId=${invitation.id} errorCode=${error.code}`);
     deliveryStatus = "failed";
   }
-  await runTransaction({ services, business }, async (scope) => {
+  // No total counts this field, so the write needs no transaction.
+  const reference = getCollection({ services, business }, "memberships").doc(invitation.id);
+  await reference.update({ deliveryStatus }).catch((error) => {
     // The invitation can be accepted or revoked while its message is being sent.
-    const storedInvitation = await findRecord(scope, "memberships", invitation.id);
-    if (storedInvitation) updateRecord(scope, "memberships", storedInvitation, { deliveryStatus });
+    if (error.code !== GrpcStatus.NOT_FOUND) throw error;
   });
 }
