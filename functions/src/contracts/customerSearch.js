@@ -1,4 +1,4 @@
-import { parsePhoneNumberFromString } from "libphonenumber-js";
+import { parsePhoneNumberFromString } from "libphonenumber-js/min";
 import { normalizeEmail } from "./contacts.js";
 import { cleanSingleLineText, foldText } from "./text.js";
 

@@ -1,4 +1,4 @@
-import { isSupportedCountry } from "libphonenumber-js";
+import { isSupportedCountry } from "libphonenumber-js/min";
 import { IANAZone } from "luxon";
 import { z } from "zod";
 import { MAX_CONTACT_LENGTH, MAX_IMAGE_BYTES, MAX_NAME_LENGTH } from "./limits.js";
