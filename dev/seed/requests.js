@@ -27,7 +27,7 @@ const UNANSWERED_REQUESTS = [
 function openLink(services, url) {
   return runTransaction({ services }, async (scope) => {
     const { business, request } = await resolveReviewLink(scope, url.split("/").pop());
-    markRequestOpened({ ...scope, business }, request);
+    await markRequestOpened({ ...scope, business }, request);
   });
 }
 

@@ -4,6 +4,7 @@ import { getBusinessReference } from "../core/records.js";
 import { getPageUrl } from "../pages/pageUrls.js";
 import { createOptOutToken } from "./optOutTokens.js";
 import { setRequestStatus } from "./requestRecords.js";
+import { restoreMessage } from "./restoreMessage.js";
 
 const TOKEN_PATTERN = /^(?!__.*__$)[\w-]{22}$/;
 
@@ -59,15 +60,20 @@ export async function resolveReviewLink(scope, token) {
 
 // The functions below take a request whose link is open, and a scope with `business`.
 
-export function markRequestOpened(scope, request) {
-  if (request.openedAt) return request;
-  return setRequestStatus(scope, request, "opened", { openedAt: scope.now });
+/** Using the link of a failed request proves that its message arrived, so its cooldown resumes. */
+async function recordLinkUse(scope, request, status, otherChanges) {
+  return setRequestStatus(scope, request, status, {
+    ...(request.status === "failed" && (await restoreMessage(scope, request))),
+    openedAt: request.openedAt ?? scope.now,
+    ...otherChanges,
+  });
+}
+
+export async function markRequestOpened(scope, request) {
+  return request.openedAt ? request : recordLinkUse(scope, request, "opened");
 }
 
 export function completeRequest(scope, request, customer) {
-  return setRequestStatus(scope, request, "completed", {
-    openedAt: request.openedAt ?? scope.now,
-    customerId: customer.id,
-    customerName: customer.name,
-  });
+  const changes = { customerId: customer.id, customerName: customer.name };
+  return recordLinkUse(scope, request, "completed", changes);
 }

@@ -99,7 +99,7 @@ export function createReviewLinkRouter(services) {
   router.post("/r/:token/opened", async ({ params: { token } }, response) => {
     await runTransaction({ services }, async (scope) => {
       const { business, request, state } = await requireReviewLink(scope, token);
-      if (state === "open") markRequestOpened({ ...scope, business }, request);
+      if (state === "open") await markRequestOpened({ ...scope, business }, request);
     });
     response.sendStatus(204);
   });

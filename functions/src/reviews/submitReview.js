@@ -69,7 +69,7 @@ async function storeSubmission(scope, request, fields) {
   const customer = request.customerId
     ? await requireReviewer(scope, request)
     : createCustomerRecord(scope, { name: parseInput(newCustomerSchema, fields).customerName });
-  completeRequest(scope, request, customer);
+  await completeRequest(scope, request, customer);
   const review = createReview(scope, {
     id: request.id,
     customer,
