@@ -12,6 +12,7 @@ import {
   MEMBER_READABLE_COLLECTIONS,
   SERVER_ONLY_BUSINESS_COLLECTIONS,
   SERVER_ONLY_ROOT_COLLECTIONS,
+  SERVER_ONLY_USER_COLLECTIONS,
 } from "./collections.js";
 import { isAllowed, setUpRules } from "./setUpRules.js";
 
@@ -21,6 +22,7 @@ const READABLE_PATHS = MEMBER_READABLE_COLLECTIONS.map(toBusinessPath);
 const SERVER_ONLY_PATHS = [
   ...SERVER_ONLY_BUSINESS_COLLECTIONS.map(toBusinessPath),
   ...SERVER_ONLY_ROOT_COLLECTIONS,
+  ...SERVER_ONLY_USER_COLLECTIONS.map((collectionName) => `users/owner/${collectionName}`),
   "problemReports/record/screenshots",
 ];
 

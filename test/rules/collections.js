@@ -19,17 +19,23 @@ export const MEMBER_READABLE_COLLECTIONS = [
 ];
 
 export const SERVER_ONLY_BUSINESS_COLLECTIONS = [
+  "billingEvents",
   "consumerLinks",
   "contactStates",
+  "dailyMessageCounts",
+  "fanOutJobs",
   "followers",
   "images",
 ];
+
+export const SERVER_ONLY_USER_COLLECTIONS = ["followedGroups"];
 
 export const SERVER_ONLY_ROOT_COLLECTIONS = [
   "dealLinks",
   "groups",
   "idempotencyRecords",
   "oneTimeCodes",
+  "pendingPurges",
   "problemReports",
   "rateLimits",
   "referralLinks",

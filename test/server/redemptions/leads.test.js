@@ -102,3 +102,12 @@ test("erasing a customer deletes their pending lead", async () => {
 
   expect(await listRecords("leads")).toEqual([]);
 });
+
+test("erases a customer who sent the contact form of their own referral link", async () => {
+  const { owner, referrer, addLead, listRecords } = await createReferralFixture(backend);
+  await addLead({ name: referrer.name, contact: referrer.phone });
+
+  await owner.eraseCustomer({ customerId: referrer.id });
+
+  expect(await listRecords("leads")).toEqual([]);
+});

@@ -11,8 +11,8 @@ async function createCustomerPair(fixture) {
   };
 }
 
-export async function createReferralToken(fixture) {
-  const customerId = await createCustomerId(fixture);
+export async function createReferralToken(fixture, referrerName) {
+  const customerId = await createCustomerId(fixture, referrerName);
   return runBusinessTransaction(fixture.services, fixture.businessId, (scope) =>
     findOrCreateReferralLink(scope, customerId),
   );

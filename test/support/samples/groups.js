@@ -1,12 +1,14 @@
+import { minBy } from "es-toolkit";
 import { MAX_GROUPS_PER_BUSINESS } from "sentby-functions/contracts/groups.js";
 import { BUSINESS_INPUT } from "../fixtures.js";
 import { joinGroup } from "../team.js";
 
-/** Creates a group, and leaves another one if the business could not otherwise join it. */
+/** Creates a group, and leaves the oldest one to keep the business well under its limit. */
 async function createJoinableGroupId({ owner, addGroup, listRecords }) {
   const groupMemberships = await listRecords("groupMemberships");
-  if (groupMemberships.length >= MAX_GROUPS_PER_BUSINESS) {
-    await owner.leaveGroup({ groupId: groupMemberships[0].groupId });
+  if (groupMemberships.length >= MAX_GROUPS_PER_BUSINESS / 2) {
+    const { groupId } = minBy(groupMemberships, ({ requestedAt }) => requestedAt.getTime());
+    await owner.leaveGroup({ groupId });
   }
   return addGroup();
 }

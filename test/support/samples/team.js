@@ -6,9 +6,13 @@ import { createConsumer } from "./sampleRecords.js";
 // A member who has only `manageTeam` can grant nothing else.
 const PERMISSIONS = { manageTeam: true };
 
-/** Also resets the invitation rate limit, which would otherwise limit repeated calls. */
-async function createInvitationInput({ services, businessId }, contact = createUniqueEmail()) {
-  await getRateLimitReference(services, BUSINESS_RATE_LIMIT, businessId).delete();
+/** The rate limit would otherwise refuse repeated calls. */
+export function resetInvitationRateLimit({ services, businessId }) {
+  return getRateLimitReference(services, BUSINESS_RATE_LIMIT, businessId).delete();
+}
+
+async function createInvitationInput(fixture, contact = createUniqueEmail()) {
+  await resetInvitationRateLimit(fixture);
   return { contact, permissions: PERMISSIONS };
 }
 
