@@ -10,6 +10,7 @@ import { useAccount } from "../store/hooks/useAccount";
 import { useAccountSync } from "../store/hooks/useAccountSync";
 import { usePushMessages } from "../store/hooks/usePushMessages";
 import { recordRoute } from "../store/routeHistorySlice";
+import { clearInitialRoute } from "../store/sessionSlice";
 import { useAppTheme } from "../utils/useAppTheme";
 import { useThemedStyles } from "../utils/useThemedStyles";
 import AreaNavigator from "./AreaNavigator";
@@ -44,6 +45,11 @@ export default function RootNavigator({ navigationRef: providedNavigationRef }) 
     if (routeName) dispatch(recordRoute(routeName));
   }
 
+  function handleReady() {
+    recordCurrentRoute();
+    dispatch(clearInitialRoute());
+  }
+
   // A new key discards every screen of the previous account in the same render as the switch.
   const accountKey = [account.userId, account.businessId, loadingQuery ? "loading" : area].join();
 
@@ -54,7 +60,7 @@ export default function RootNavigator({ navigationRef: providedNavigationRef }) 
         ref={navigationRef}
         theme={theme.navigation}
         initialState={area === "business" ? buildInitialState(session) : undefined}
-        onReady={recordCurrentRoute}
+        onReady={handleReady}
         onStateChange={recordCurrentRoute}
       >
         <Portal.Host>

@@ -3,13 +3,15 @@ import { changeUser, clearAccount, selectAccount } from "./sessionSlice";
 
 export const overlaySlice = createSlice({
   name: "overlay",
-  initialState: { snackbar: null, isHelpOpen: false, isSwitcherOpen: false },
+  initialState: { snackbar: null, footerHeight: 0, isHelpOpen: false, isSwitcherOpen: false },
   reducers: {
     showSnackbar: {
       prepare: (message) => ({ payload: { id: nanoid(), message } }),
       reducer: (state, { payload: snackbar }) => ({ ...state, snackbar }),
     },
     hideSnackbar: (state) => ({ ...state, snackbar: null }),
+    /** The height of the focused screen's footer, which the snackbar must not cover. */
+    setFooterHeight: (state, { payload: footerHeight }) => ({ ...state, footerHeight }),
     openHelp: (state) => ({ ...state, isHelpOpen: true }),
     closeHelp: (state) => ({ ...state, isHelpOpen: false }),
     openSwitcher: (state) => ({ ...state, isSwitcherOpen: true }),
@@ -22,5 +24,12 @@ export const overlaySlice = createSlice({
   },
 });
 
-export const { showSnackbar, hideSnackbar, openHelp, closeHelp, openSwitcher, closeSwitcher } =
-  overlaySlice.actions;
+export const {
+  showSnackbar,
+  hideSnackbar,
+  setFooterHeight,
+  openHelp,
+  closeHelp,
+  openSwitcher,
+  closeSwitcher,
+} = overlaySlice.actions;

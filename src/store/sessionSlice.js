@@ -22,6 +22,9 @@ export const sessionSlice = createSlice({
       state.initialRouteName = initialRouteName;
       state.initialRouteParams = initialRouteParams;
     },
+    clearInitialRoute(state) {
+      state.initialRouteName = null;
+    },
     clearAccount(state) {
       state.account = null;
     },
@@ -32,4 +35,5 @@ export const sessionSlice = createSlice({
   },
 });
 
-export const { changeUser, selectAccount, clearAccount, forgetBusiness } = sessionSlice.actions;
+export const { changeUser, selectAccount, clearInitialRoute, clearAccount, forgetBusiness } =
+  sessionSlice.actions;

@@ -112,6 +112,19 @@ test("finds a customer by the starts of two words in any order", async () => {
   expect(screen.queryByText("Joe Lindqvist")).toBeNull();
 });
 
+test("asks before it reads more than 40 search candidates", async () => {
+  const { owner } = await backend.createEmptyBusinessFixture();
+  const names = Array.from({ length: 45 }, (_, index) => `Benjamin A${index}`);
+  const lines = ["name,phone", ...names, "Benjamin Zed,503-555-0199"];
+  await owner.importCustomers({ fileBase64: btoa(lines.join("\n")) });
+  await renderApp({ client: owner, route: "Customers" });
+  await fillField("Name, phone or email", "benjamin 0199");
+
+  await pressButton("Keep searching");
+
+  expect(await screen.findByText("Benjamin Zed")).toBeOnTheScreen();
+});
+
 test("searches the saved customers offline and says so", async () => {
   const { owner } = await createFixture();
   const app = await renderApp({ client: owner, route: "Customers" });

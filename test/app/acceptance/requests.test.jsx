@@ -25,7 +25,7 @@ test("acceptance check 4: an email request to a new customer arrives and is pend
   await app.navigate("Reviews");
   await userEvent.press(await screen.findByRole("tab", { name: /Requests pending/ }));
   const row = await screen.findByRole("button", { name: /^Emailed by Olivia · today/ });
-  expect(row).toHaveTextContent(/Tessa Whitfield.*Sent$/);
+  await waitFor(() => expect(row).toHaveTextContent(/Tessa Whitfield.*Sent$/));
 });
 
 test("acceptance check 5: a text 10 days after a request is blocked with a date to try after", async () => {

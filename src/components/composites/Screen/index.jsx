@@ -100,6 +100,7 @@ export default function Screen({
               raised={raisedFooter}
               transparent={isGradient}
               maxWidth={maxWidth}
+              height={footerHeight}
               onHeightChange={setFooterHeight}
             >
               {footer}

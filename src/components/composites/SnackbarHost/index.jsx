@@ -7,12 +7,13 @@ import { radius, sizes } from "../../../utils/theme";
 import { useAnnouncement } from "../../../utils/useAnnouncement";
 
 const VISIBLE_DURATION_MS = 3500;
-// Clears the tab bar and a one-button footer; Snackbar adds the bottom inset itself.
-const BOTTOM_OFFSET = 68;
+// Clears the tab bar; Snackbar adds the bottom inset itself.
+const MIN_BOTTOM_OFFSET = 68;
 
 export default function SnackbarHost() {
   const dispatch = useDispatch();
   const snackbar = useSelector((state) => state.overlay.snackbar);
+  const footerHeight = useSelector((state) => state.overlay.footerHeight);
   useAnnouncement(snackbar?.message);
 
   if (!snackbar) return null;
@@ -26,7 +27,7 @@ export default function SnackbarHost() {
           onDismiss={() => dispatch(hideSnackbar())}
           pointerEvents="none"
           accessibilityLiveRegion="none"
-          wrapperStyle={styles.wrapper}
+          wrapperStyle={[styles.wrapper, { bottom: Math.max(footerHeight, MIN_BOTTOM_OFFSET) }]}
           style={styles.snackbar}
         >
           {snackbar.message}
@@ -38,6 +39,6 @@ export default function SnackbarHost() {
 
 const styles = StyleSheet.create({
   layer: { ...StyleSheet.absoluteFill, pointerEvents: "none" },
-  wrapper: { bottom: BOTTOM_OFFSET, maxWidth: sizes.dialogWidth, alignSelf: "center" },
+  wrapper: { maxWidth: sizes.dialogWidth, alignSelf: "center" },
   snackbar: { borderRadius: radius.control },
 });

@@ -1,5 +1,5 @@
 import Button from "../../../components/primitives/Button";
-import { useSignOut } from "../../../store/hooks/useSignOut";
+import { useSignOut } from "./useSignOut";
 
 export default function SignOutButton({ variant = "text" }) {
   const signOut = useSignOut();

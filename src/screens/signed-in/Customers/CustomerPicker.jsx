@@ -22,6 +22,12 @@ const NO_MATCH_STATE = {
   message: "Try the start of a name, a few digits of a phone number, or an email.",
 };
 
+const NO_MATCH_YET_STATE = {
+  icon: "search-outline",
+  title: "No match so far",
+  message: "Many customers match part of this. Type more of it, or keep searching.",
+};
+
 function OfflineSearchNotice({ savedCustomerCount }) {
   const savedText = formatCount(savedCustomerCount, "customer");
   return (
@@ -64,6 +70,10 @@ export default function CustomerPicker({
   const list = isSearching ? search : defaultList;
   const rows = list.rows.filter(({ id }) => id !== excludedId);
 
+  const noMatchState = search.isInconclusive
+    ? { ...NO_MATCH_YET_STATE, action: { label: "Keep searching", onPress: search.loadMore } }
+    : { ...NO_MATCH_STATE, ...noMatch };
+
   function changeSearchText(text) {
     setSearchText(text);
     onSearchTextChange?.(text);
@@ -95,7 +105,7 @@ export default function CustomerPicker({
       rowComponent={rowComponent}
       rowProps={{ onSelect, ...rowProps }}
       selectedId={selectedId}
-      empty={isSearching ? { ...NO_MATCH_STATE, ...noMatch } : { ...NO_CUSTOMERS_STATE, ...empty }}
+      empty={isSearching ? noMatchState : { ...NO_CUSTOMERS_STATE, ...empty }}
     />
   );
 }

@@ -8,6 +8,9 @@ import { getCollectionPath } from "../../../store/queries";
 import { useDebouncedValue } from "../../../utils/useDebouncedValue";
 import { getCustomerSearchQuery } from "./queries";
 
+/** Beyond this many candidates without a match, reading more takes a tap. */
+const MAX_AUTOMATIC_CANDIDATE_COUNT = 40;
+
 function selectSavedCustomers({ savedData }, businessId) {
   const pathPrefix = `${getCollectionPath(businessId, "customers")}/`;
   return Object.entries(savedData.documents)
@@ -18,7 +21,8 @@ function selectSavedCustomers({ savedData }, businessId) {
 
 /**
  * Returns a `useList` result with the customers that match `searchText`, and `isSearching`, which
- * is false for text with nothing to search for. Offline, it searches the customers saved on the
+ * is false for text with nothing to search for. `isInconclusive` means that `loadMore` may still find
+ * a match. Offline, it searches the customers saved on the
  * phone, and `savedCustomerCount` says how many those are.
  */
 export function useCustomerSearch(searchText) {
@@ -34,13 +38,18 @@ export function useCustomerSearch(searchText) {
   const rows = (isOnline ? list.rows : savedCustomers).filter((row) => matchesSearch(row, text));
 
   // The query returns candidates, so a page without a match does not mean that there is none.
-  const needsNextPage = isOnline && list.status === "ready" && list.hasMore && rows.length === 0;
+  const isInconclusive = isOnline && list.status === "ready" && list.hasMore && rows.length === 0;
+  const needsNextPage = isInconclusive && list.rows.length < MAX_AUTOMATIC_CANDIDATE_COUNT;
   const { loadMore } = list;
   useEffect(() => {
     if (needsNextPage) loadMore();
   }, [needsNextPage, loadMore]);
 
   const search = { ...list, rows, isSearching: searchKeys.length > 0 };
-  if (isOnline) return needsNextPage ? { ...search, status: "loading" } : search;
+  if (isInconclusive) {
+    const status = needsNextPage || list.isLoadingMore ? "loading" : "ready";
+    return { ...search, status, hasMore: false, isInconclusive };
+  }
+  if (isOnline) return search;
   return { ...search, status: "ready", hasMore: false, savedCustomerCount: savedCustomers.length };
 }

@@ -1,8 +1,8 @@
 import { signOut } from "firebase/auth";
 import { useSelector } from "react-redux";
 import { formatCount } from "sentby-functions/contracts/formatting.js";
-import { useConfirm } from "../../components/composites/DialogHost/useConfirm";
-import { useServices } from "../../services/ServicesContext";
+import { useConfirm } from "../../../components/composites/DialogHost/useConfirm";
+import { useServices } from "../../../services/ServicesContext";
 
 /** Returns a function that confirms and signs out. `useConnectionSync` then wipes saved data. */
 export function useSignOut() {
