@@ -14,6 +14,8 @@ const MAX_ATTEMPTS = 10;
 class DeferredTransaction {
   #transaction;
   #documentLoader;
+  #readPromises = [];
+  #isClosed = false;
   #writes = [];
   #createdPaths = new Set();
   #incrementsByPath = new Map();
@@ -21,13 +23,33 @@ class DeferredTransaction {
 
   constructor(transaction) {
     this.#transaction = transaction;
-    this.#documentLoader = new DataLoader((references) => transaction.getAll(...references), {
-      cacheKeyFn: ({ path }) => path,
-    });
+    this.#documentLoader = new DataLoader(
+      (references) => this.#read(() => transaction.getAll(...references)),
+      {
+        cacheKeyFn: ({ path }) => path,
+      },
+    );
+  }
+
+  #read(startRead) {
+    if (this.#isClosed) return Promise.reject(new Error("Read after the transaction ended"));
+    const readPromise = startRead();
+    this.#readPromises.push(readPromise);
+    return readPromise;
+  }
+
+  /**
+   * Refuses further reads and waits for the running ones. When one branch of a `Promise.all`
+   * throws, the others go on, and the SDK would open a new transaction for a read after the
+   * rollback. Nothing ends that transaction, so it would hold its locks until it expires.
+   */
+  async closeReads() {
+    this.#isClosed = true;
+    await Promise.allSettled(this.#readPromises);
   }
 
   get(query) {
-    return this.#transaction.get(query);
+    return this.#read(() => this.#transaction.get(query));
   }
 
   getAll(...references) {
@@ -103,9 +125,13 @@ export async function runTransaction(scope, callback) {
     .runTransaction(
       async (firestoreTransaction) => {
         transaction = new DeferredTransaction(firestoreTransaction);
-        const callbackResult = await callback({ ...scope, transaction, now: clock.getNow() });
-        transaction.applyWrites();
-        return callbackResult;
+        try {
+          const callbackResult = await callback({ ...scope, transaction, now: clock.getNow() });
+          transaction.applyWrites();
+          return callbackResult;
+        } finally {
+          await transaction.closeReads();
+        }
       },
       { maxAttempts: MAX_ATTEMPTS },
     )

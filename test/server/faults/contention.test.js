@@ -1,6 +1,7 @@
 import { jest } from "@jest/globals";
 import { GrpcStatus } from "firebase-admin/firestore";
 import { logger } from "firebase-functions";
+import { runTransaction } from "sentby-functions/core/transactions.js";
 import { createReviewLink, postForm } from "../../support/reviewLinks.js";
 import { setUpBackend } from "../../support/server/setUpBackend.js";
 
@@ -48,4 +49,17 @@ test("a review that exhausts its attempts returns the form with the typed text",
 
   expect(status).toBe(503);
   expect(html).toContain("Tidy work.</textarea>");
+});
+
+test("a read that outlives its failed transaction is refused, so it takes no lock", async () => {
+  const { services } = backend;
+  let failedTransaction;
+  await runTransaction({ services }, ({ transaction }) => {
+    failedTransaction = transaction;
+    throw new Error("Refused");
+  }).catch(() => {});
+
+  const readPromise = failedTransaction.getAll(services.firestore.doc("businesses/any"));
+
+  await expect(readPromise).rejects.toThrow("Read after the transaction ended");
 });
