@@ -98,7 +98,7 @@ export async function seedContent({ backend, getClient, setDaysAgo }) {
   const owner = await getClient(demoUsers.owner);
   const applianceOwner = await getClient(demoUsers.owner, "Harbor Appliance Repair");
 
-  async function publish(client, { daysAgo, ...item }) {
+  async function publishItem(client, { daysAgo, ...item }) {
     setDaysAgo(daysAgo);
     const { contentId } = await client.createContent(item);
     await notifyFollowers(backend.services, { businessId: client.businessId, contentId });
@@ -110,8 +110,8 @@ export async function seedContent({ backend, getClient, setDaysAgo }) {
     await follower.followBusiness({ businessId: applianceOwner.businessId });
     await follower.followBusiness({ businessId: owner.businessId });
   }
-  for (const item of await listPublishedItems()) await publish(owner, item);
-  await publish(applianceOwner, {
+  for (const item of await listPublishedItems()) await publishItem(owner, item);
+  await publishItem(applianceOwner, {
     daysAgo: 5,
     type: "tip",
     title: "Clean the dryer vent twice a year",

@@ -15,10 +15,10 @@ export function useCountdown(durationSeconds) {
     return () => clearInterval(interval);
   }, [startedAt, isRunning]);
 
-  function restart() {
+  function restartCountdown() {
     setStartedAt(Date.now());
     setElapsedSeconds(0);
   }
 
-  return { remainingSeconds: Math.max(durationSeconds - elapsedSeconds, 0), restart };
+  return { remainingSeconds: Math.max(durationSeconds - elapsedSeconds, 0), restartCountdown };
 }

@@ -4,7 +4,7 @@ import { fillField } from "../support/app/interactions";
 import { renderApp } from "../support/app/renderApp";
 import { addFailedRequest, findTimeZoneAtHour } from "../support/requests";
 
-const press = async (role, name) => userEvent.press(await screen.findByRole(role, { name }));
+const pressControl = async (role, name) => userEvent.press(await screen.findByRole(role, { name }));
 const createFixtureAtHour = (hour) =>
   backend.createBusinessFixture({ timeZone: findTimeZoneAtHour(hour) });
 
@@ -20,9 +20,9 @@ test("texts a recent customer in 3 taps from Home", async () => {
   const { owner, listRecords } = await createFixtureAtHour(12);
   await renderApp({ client: owner });
 
-  await press("button", "Request review");
-  await press("radio", /Alex Moreno/);
-  await press("button", "Text");
+  await pressControl("button", "Request review");
+  await pressControl("radio", /Alex Moreno/);
+  await pressControl("button", "Text");
 
   await screen.findByText("Text sent to Alex");
   expect(await listRecords("reviewRequests")).toMatchObject([
@@ -34,7 +34,7 @@ test("shows a QR code in 1 tap from Home, which follows the scan and the review"
   const { owner } = await backend.createEmptyBusinessFixture();
   const app = await renderApp({ client: owner });
 
-  await press("button", "Show QR");
+  await pressControl("button", "Show QR");
 
   const code = await screen.findByRole("img", { name: "QR code for the review page" });
   const url = code.find(({ props }) => typeof props.value === "string").props.value;
@@ -53,8 +53,8 @@ test("sends no text at 11 PM unless the user confirms", async () => {
   const fixture = await createFixtureAtHour(23);
   await renderAskPanel(fixture);
 
-  await press("button", "Text");
-  await press("button", "Not now");
+  await pressControl("button", "Text");
+  await pressControl("button", "Not now");
 
   expect(await screen.findByRole("button", { name: "Text" })).toBeEnabled();
   expect(await fixture.listRecords("reviewRequests")).toEqual([]);
@@ -64,8 +64,8 @@ test("explains the contacts permission, then starts a customer from the picked c
   const { owner } = await backend.createEmptyBusinessFixture();
   await renderApp({ client: owner, route: "RequestReview" });
 
-  await press("button", "From contacts");
-  await press("button", "Continue");
+  await pressControl("button", "From contacts");
+  await pressControl("button", "Continue");
 
   expect(await screen.findByLabelText("Name")).toHaveDisplayValue("Tessa Whitfield");
   expect(screen.getByLabelText("Mobile number")).toHaveDisplayValue("(503) 555-0188");
@@ -75,9 +75,9 @@ test("returns from a new customer's form to send buttons that no snackbar covers
   const { owner } = await backend.createEmptyBusinessFixture();
   await renderApp({ client: owner, route: "RequestReview" });
 
-  await press("button", "New customer");
+  await pressControl("button", "New customer");
   await fillField("Name", "Ben Carter");
-  await press("button", "Add customer");
+  await pressControl("button", "Add customer");
 
   await screen.findByText("Ask Ben");
   expect(screen.queryByText("Customer added")).toBeNull();
@@ -88,9 +88,9 @@ test("enables Text once a missing number is added from the panel", async () => {
   const customer = await addCustomer({ name: "Omar Haddad", email: "omar@example.com" });
   await renderAskPanel({ owner, customer });
 
-  await press("button", "Add mobile number");
+  await pressControl("button", "Add mobile number");
   await fillField(/^Mobile number/, "503 555 0177");
-  await press("button", "Save changes");
+  await pressControl("button", "Save changes");
 
   await waitFor(() => expect(screen.getByRole("button", { name: "Text" })).toBeEnabled());
 });
@@ -100,9 +100,9 @@ test("offers manual entry when contacts access is denied", async () => {
   const app = await renderApp({ client: owner, route: "RequestReview" });
   app.services.contacts.setPermission("denied");
 
-  await press("button", "From contacts");
+  await pressControl("button", "From contacts");
   await screen.findByText("Contacts access is off");
-  await press("button", "Type it instead");
+  await pressControl("button", "Type it instead");
 
   await waitFor(() => expect(app.getRouteName()).toBe("CustomerForm"));
 });
@@ -124,8 +124,8 @@ test("cancels a pending request after a confirmation", async () => {
   await fixture.owner.sendReviewRequest({ customerId: fixture.customer.id, channel: "sms" });
   await renderPendingRequests(fixture);
 
-  await press("button", "Cancel request to Alex Moreno");
-  await press("button", "Cancel request");
+  await pressControl("button", "Cancel request to Alex Moreno");
+  await pressControl("button", "Cancel request");
 
   expect(await screen.findByText("No requests pending")).toBeOnTheScreen();
 });
@@ -134,11 +134,11 @@ test("lists each outcome of a bulk text, which needs a confirmation at 6 AM", as
   const { owner, addCustomer } = await createFixtureAtHour(6);
   await addCustomer({ name: "Omar Haddad", email: backend.createUniqueEmail() });
   await renderApp({ client: owner, route: "BulkRequest" });
-  await press("checkbox", /Alex Moreno/);
-  await press("checkbox", /Omar Haddad/);
+  await pressControl("checkbox", /Alex Moreno/);
+  await pressControl("checkbox", /Omar Haddad/);
 
-  await press("button", "Text them");
-  await press("button", "Text anyway");
+  await pressControl("button", "Text them");
+  await pressControl("button", "Text anyway");
 
   expect(await screen.findByText("1 of 2 sent")).toBeOnTheScreen();
   expect(screen.getByText("No mobile number on file")).toBeOnTheScreen();
@@ -150,10 +150,10 @@ test("previews the request message while it is edited, and saves it", async () =
   await renderApp({ client: owner, route: "RequestMessage" });
 
   await userEvent.paste(await screen.findByLabelText("Message"), "Thanks,");
-  await press("button", "Insert first name");
+  await pressControl("button", "Insert first name");
 
   expect(await screen.findByText("Thanks, Alex Your review link")).toBeOnTheScreen();
-  await press("button", "Save message");
+  await pressControl("button", "Save message");
   await screen.findByText("Message saved");
   expect((await getBusiness()).requestMessage).toBe("Thanks, {first name}");
 });

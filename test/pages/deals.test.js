@@ -29,9 +29,9 @@ async function createDealPageFixture(dealInput) {
   }
 
   const getRedemption = async () => (await fixture.listRecords("redemptions"))[0];
-  const decide = async (operationName) =>
+  const decideRedemption = async (operationName) =>
     fixture.owner[operationName]({ redemptionId: (await getRedemption()).id });
-  return { ...fixture, url, visitor, postProof, claimDeal, getRedemption, decide };
+  return { ...fixture, url, visitor, postProof, claimDeal, getRedemption, decideRedemption };
 }
 
 async function submitClaimForm(page, { name, contact }) {
@@ -176,9 +176,9 @@ describe("a proved contact", () => {
   });
 
   test("cannot redeem the deal again under another name", async () => {
-    const { claimDeal, decide, listRecords } = await createDealPageFixture();
+    const { claimDeal, decideRedemption, listRecords } = await createDealPageFixture();
     await claimDeal();
-    await decide("confirmRedemption");
+    await decideRedemption("confirmRedemption");
 
     const response = await claimDeal({ name: "N. Other" });
 
@@ -187,9 +187,10 @@ describe("a proved contact", () => {
   });
 
   test("cannot redeem the deal again in the consumer app", async () => {
-    const { claimDeal, decide, visitor, createConsumer, contentId } = await createDealPageFixture();
+    const { claimDeal, decideRedemption, visitor, createConsumer, contentId } =
+      await createDealPageFixture();
     await claimDeal();
-    await decide("confirmRedemption");
+    await decideRedemption("confirmRedemption");
     const consumer = await createConsumer({ contact: visitor.contact });
 
     await expect(consumer.requestRedemption({ contentId })).rejects.toMatchObject({
@@ -215,10 +216,10 @@ describe("the code's page", () => {
     ["confirmRedemption", "Deal used"],
     ["declineRedemption", "This code was declined"],
   ])("after %s says “%s”", async (operationName, expectedText) => {
-    const { claimDeal, decide } = await createDealPageFixture();
+    const { claimDeal, decideRedemption } = await createDealPageFixture();
     const { url } = await claimDeal();
 
-    await decide(operationName);
+    await decideRedemption(operationName);
 
     expect(await fetchHtml(url)).toContain(expectedText);
   });

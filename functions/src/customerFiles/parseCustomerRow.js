@@ -83,15 +83,18 @@ export function parseCustomerRow(row, { columns, countryCode }) {
     .filter(Boolean)
     .join(" ");
   const hasContact = Boolean(phone || email);
-  const reject = (reason, message) => ({ rejection: { reason, message } });
+  const createRejection = (reason, message) => ({ rejection: { reason, message } });
 
   if (TOTAL_LABEL.test(row.cells.find(Boolean))) return null;
   if (!hasContact && !contactProblems && foldText(name) === "") return null;
-  if (!name) return reject("missing_name", "There’s no name.");
+  if (!name) return createRejection("missing_name", "There’s no name.");
   if (name.length > MAX_NAME_LENGTH) {
-    return reject("name_too_long", `The name is longer than ${MAX_NAME_LENGTH} characters.`);
+    return createRejection(
+      "name_too_long",
+      `The name is longer than ${MAX_NAME_LENGTH} characters.`,
+    );
   }
-  if (!hasContact && contactProblems) return reject("invalid_contact", contactProblems);
+  if (!hasContact && contactProblems) return createRejection("invalid_contact", contactProblems);
 
   const optedOut = listCells(row, columns, ["optOut"]).some(({ text }) => OPT_OUT_VALUE.test(text));
   return { customer: { name, phone, email, optedOut }, warning: contactProblems || null };

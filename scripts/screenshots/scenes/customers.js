@@ -12,7 +12,7 @@ async function openForCustomer(context, routeName, name) {
   await context.navigate(routeName, { customerId: await findCustomerId(context, name) });
 }
 
-async function search(context, text) {
+async function searchCustomers(context, text) {
   await context.page.getByRole("searchbox").filter({ visible: true }).fill(text);
   await context.page.waitForTimeout(400);
   await context.waitForIdle();
@@ -61,7 +61,7 @@ const phoneScenes = [
     name: "referrals-record",
     async show(context) {
       await openForCustomer(context, "RecordAnswer", "Omar Haddad");
-      await search(context, "Farmers market");
+      await searchCustomers(context, "Farmers market");
     },
   },
   {
@@ -99,7 +99,7 @@ const phoneScenes = [
       await context.navigate("Customers");
       await context.waitForIdle();
       await context.setOffline(true);
-      await search(context, "be");
+      await searchCustomers(context, "be");
     },
   },
   { name: "customer-form", show: ({ navigate }) => navigate("CustomerForm") },

@@ -55,7 +55,7 @@ describe("updateCustomer", () => {
     await fixture.addReview({ customer: maria });
     await fixture.sendRequest(maria);
     await fixture.owner.addThankYouNote({ customerId: maria.id, text: "Thanks!" });
-    const rename = () =>
+    const renameCustomer = () =>
       fixture.owner.updateCustomer({ ...MARIA, customerId: maria.id, name: "Maria Bello" });
 
     async function listCopiedNames() {
@@ -74,23 +74,25 @@ describe("updateCustomer", () => {
       ]);
       return names.filter((name) => name?.startsWith("Maria"));
     }
-    return { ...fixture, maria, rename, listCopiedNames };
+    return { ...fixture, maria, renameCustomer, listCopiedNames };
   }
   const RENAMED_COPIES = Array(9).fill("Maria Bello");
 
   test("rewrites every copy of a changed name", async () => {
-    const { rename, listCopiedNames } = await createRenameFixture();
+    const { renameCustomer, listCopiedNames } = await createRenameFixture();
 
-    await rename();
+    await renameCustomer();
 
     expect(await listCopiedNames()).toEqual(RENAMED_COPIES);
   });
 
   test("completes an interrupted rename when it is repeated", async () => {
-    const { rename, listCopiedNames } = await createRenameFixture();
-    await expect(interruptTransactions(backend.services, 1, rename)).rejects.toThrow("Interrupted");
+    const { renameCustomer, listCopiedNames } = await createRenameFixture();
+    await expect(interruptTransactions(backend.services, 1, renameCustomer)).rejects.toThrow(
+      "Interrupted",
+    );
 
-    await rename();
+    await renameCustomer();
 
     expect(await listCopiedNames()).toEqual(RENAMED_COPIES);
   });

@@ -31,11 +31,11 @@ beforeAll(async () => {
   fixture = await backend.createBusinessFixture();
 });
 
-// A target is `{ name, fieldNames, prepare }`. `prepare()` returns a valid `input` and a function
+// A target is `{ name, fieldNames, prepareSample }`. `prepareSample()` returns a valid `input` and a function
 // `call(input)`, which passes the input on unchanged.
 
 function createOperationTarget([operationName, { schema }]) {
-  async function prepare() {
+  async function prepareSample() {
     const { client, input } = await operationSamples[operationName](fixture);
     return {
       input: schema.shape.businessId ? { businessId: client.businessId, ...input } : input,
@@ -46,7 +46,7 @@ function createOperationTarget([operationName, { schema }]) {
         }),
     };
   }
-  return { name: operationName, fieldNames: Object.keys(schema.shape), prepare };
+  return { name: operationName, fieldNames: Object.keys(schema.shape), prepareSample };
 }
 
 async function prepareCodeRequest() {
@@ -71,9 +71,9 @@ async function prepareEnvelope() {
 
 const TARGETS = [
   ...Object.entries(operationContracts).map(createOperationTarget),
-  { name: "requestCode", fieldNames: [], prepare: prepareCodeRequest },
-  { name: "verifyCode", fieldNames: [], prepare: prepareCodeVerification },
-  { name: "executeOperation", fieldNames: [], prepare: prepareEnvelope },
+  { name: "requestCode", fieldNames: [], prepareSample: prepareCodeRequest },
+  { name: "verifyCode", fieldNames: [], prepareSample: prepareCodeVerification },
+  { name: "executeOperation", fieldNames: [], prepareSample: prepareEnvelope },
 ];
 
 /** Returns the dotted path of every field in `value`, at any depth. */
@@ -96,17 +96,17 @@ function expectCleanRefusal({ error, writtenPaths }) {
 
 describe.each(TARGETS.map((target, index) => ({ ...target, seed: SEED + index })))(
   "$name",
-  ({ fieldNames, prepare, seed }) => {
+  ({ fieldNames, prepareSample, seed }) => {
     let sample;
 
     beforeAll(async () => {
-      sample = await prepare();
+      sample = await prepareSample();
     });
 
     async function expectSuccessOrRefusal(input) {
       const observation = await observeWrites(() => sample.call(input));
       if (observation.error) expectCleanRefusal(observation);
-      else if (observation.writtenPaths.length > 0) sample = await prepare();
+      else if (observation.writtenPaths.length > 0) sample = await prepareSample();
     }
 
     test("accepts or cleanly refuses one malformed field", async () => {

@@ -27,21 +27,21 @@ const REFERRER_TEXTS = [...PEOPLE.map(({ name }) => name), PEOPLE[0].email, "Goo
 const DAY_MS = 24 * 3600 * 1000;
 
 /**
- * Returns the actions of the random mix by name. `choose(values)` returns a random element,
+ * Returns the actions of the random mix by name. `chooseValue(values)` returns a random element,
  * `chooseId(collectionName)` the id of a random record, and `chooseConsumer()` a user's client.
  */
-export function createActions(backend, fixture, { choose, chooseId, chooseConsumer }) {
+export function createActions(backend, fixture, { chooseValue, chooseId, chooseConsumer }) {
   const { services, clock, mailer } = backend;
   const { owner, businessId } = fixture;
   const reviewTokens = ["missing"];
-  const chooseBoolean = () => choose([true, false]);
+  const chooseBoolean = () => chooseValue([true, false]);
   const chooseCustomerId = () => chooseId("customers");
   const chooseReview = () => ({ businessId, reviewId: chooseId("reviews") });
   const chooseContent = () => ({ contentId: chooseId("content") });
-  const chooseTime = (dayCounts) => clock.getNow().getTime() + choose(dayCounts) * DAY_MS;
+  const chooseTime = (dayCounts) => clock.getNow().getTime() + chooseValue(dayCounts) * DAY_MS;
   const chooseReviewFields = () => ({
-    stars: choose([1, 2, 3, 4, 5]),
-    text: choose(["", "Tidy work."]),
+    stars: chooseValue([1, 2, 3, 4, 5]),
+    text: chooseValue(["", "Tidy work."]),
   });
   const chooseMatch = () => ({
     customerId: chooseId("referralAnswers"),
@@ -66,22 +66,24 @@ export function createActions(backend, fixture, { choose, chooseId, chooseConsum
 
   /** Sometimes crashes `runOperation` after its first transaction, for the scheduled job to finish. */
   function runInterruptibly(runOperation) {
-    return interruptTransactions(services, choose([1, Infinity, Infinity]), runOperation).catch(
-      (error) => {
-        if (!error.message.startsWith("Interrupted")) throw error;
-      },
-    );
+    return interruptTransactions(
+      services,
+      chooseValue([1, Infinity, Infinity]),
+      runOperation,
+    ).catch((error) => {
+      if (!error.message.startsWith("Interrupted")) throw error;
+    });
   }
 
   return {
-    createCustomer: () => owner.createCustomer(choose(PEOPLE)),
+    createCustomer: () => owner.createCustomer(chooseValue(PEOPLE)),
     importCustomers: () =>
       owner.importCustomers({
-        fileBase64: btoa(`Name,Email\n${choose(PEOPLE).name},${choose(PEOPLE).email}`),
+        fileBase64: btoa(`Name,Email\n${chooseValue(PEOPLE).name},${chooseValue(PEOPLE).email}`),
       }),
     updateCustomer: () =>
       runInterruptibly(() =>
-        owner.updateCustomer({ customerId: chooseCustomerId(), ...choose(PEOPLE) }),
+        owner.updateCustomer({ customerId: chooseCustomerId(), ...chooseValue(PEOPLE) }),
       ),
     mergeCustomers: () =>
       runInterruptibly(() =>
@@ -111,37 +113,39 @@ export function createActions(backend, fixture, { choose, chooseId, chooseConsum
       const token = await runBusinessTransaction(services, businessId, (scope) =>
         findOrCreateReferralLink(scope, chooseCustomerId()),
       );
-      const { name, email } = choose(PEOPLE);
+      const { name, email } = chooseValue(PEOPLE);
       await postPage("/f/:token", { token }, { name, contact: email });
     },
-    decideLead: () => owner[choose(["acceptLead", "dismissLead"])]({ leadId: chooseId("leads") }),
+    decideLead: () =>
+      owner[chooseValue(["acceptLead", "dismissLead"])]({ leadId: chooseId("leads") }),
 
     sendRequest: () =>
-      sendRequest({ channel: choose(["qr", "sms", "email"]), fromOwnPhone: chooseBoolean() }),
+      sendRequest({ channel: chooseValue(["qr", "sms", "email"]), fromOwnPhone: chooseBoolean() }),
     sendAnonymousRequest: () => sendRequest({ channel: "qr", customerId: null }),
     async sendBulkRequests() {
-      mailer.sendError = choose([null, new Error("Connection refused")]);
+      mailer.sendError = chooseValue([null, new Error("Connection refused")]);
       const customerIds = [chooseCustomerId(), chooseCustomerId()];
       await owner
         .sendBulkReviewRequests({ customerIds, channel: "email" })
         .finally(() => mailer.reset());
     },
     async sendFromOwnPhone() {
-      const customerId = await createCustomerId(fixture, choose(PEOPLE).name);
+      const customerId = await createCustomerId(fixture, chooseValue(PEOPLE).name);
       const requestId = await sendRequest({ customerId, channel: "sms", fromOwnPhone: true });
-      clock.advance({ hours: choose([0, 2]) });
+      clock.advance({ hours: chooseValue([0, 2]) });
       await settleDueRequests(services);
       await owner.reportOwnPhoneSend({ requestId, wasSent: chooseBoolean() });
     },
     cancelReviewRequest: () => owner.cancelReviewRequest({ requestId: chooseId("reviewRequests") }),
-    openReviewLink: () => postPage("/r/:token/opened", { token: choose(reviewTokens.slice(-3)) }),
+    openReviewLink: () =>
+      postPage("/r/:token/opened", { token: chooseValue(reviewTokens.slice(-3)) }),
     postReview() {
       const fields = {
         ...chooseReviewFields(),
-        referrerText: choose(REFERRER_TEXTS),
-        customerName: choose(PEOPLE).name,
+        referrerText: chooseValue(REFERRER_TEXTS),
+        customerName: chooseValue(PEOPLE).name,
       };
-      return postPage("/r/:token", { token: choose(reviewTokens.slice(-3)) }, fields);
+      return postPage("/r/:token", { token: chooseValue(reviewTokens.slice(-3)) }, fields);
     },
 
     approveReviewText: () => owner.approveReviewText(chooseReview()),
@@ -149,7 +153,7 @@ export function createActions(backend, fixture, { choose, chooseId, chooseConsum
     async reportReview() {
       const review = chooseReview();
       await owner.reportReview({ ...review, reason: "spam" });
-      await choose([null, keepReportedReview, removeReportedReview])?.(services, review);
+      await chooseValue([null, keepReportedReview, removeReportedReview])?.(services, review);
     },
 
     createDeal: () =>
@@ -160,19 +164,19 @@ export function createActions(backend, fixture, { choose, chooseId, chooseConsum
         redemptionLimit: 2,
       }),
     scheduleContent: () =>
-      owner[choose(["createContent", "createContentDraft"])]({
+      owner[chooseValue(["createContent", "createContentDraft"])]({
         type: "deal",
         title: "Later",
         publishAt: chooseTime([1, 20]),
       }),
     editContent: () =>
-      owner[choose(["publishContent", "updateContent", "updateContentDraft"])]({
+      owner[chooseValue(["publishContent", "updateContent", "updateContentDraft"])]({
         ...chooseContent(),
         endsAt: chooseTime([2, 300]),
       }),
     deleteContent: () => owner.deleteContent(chooseContent()),
     async claimDeal() {
-      const { name, email } = choose(PEOPLE);
+      const { name, email } = chooseValue(PEOPLE);
       const [params, fields] = [chooseContent(), { name, contact: email }];
       const pattern = "/b/:businessId/deals/:contentId";
       if (!(await postPage(pattern, params, fields))) return;
@@ -183,20 +187,24 @@ export function createActions(backend, fixture, { choose, chooseId, chooseConsum
       await owner.confirmRedemption({ redemptionId });
     },
     decideRedemption: () =>
-      owner[choose(["confirmRedemption", "declineRedemption"])]({
+      owner[chooseValue(["confirmRedemption", "declineRedemption"])]({
         redemptionId: chooseId("redemptions"),
       }),
 
     leaveReview: async () => (await chooseConsumer()).leaveReview(chooseReviewFields()),
     answerReferralQuestion: async () =>
-      (await chooseConsumer()).answerReferralQuestion({ referrerText: choose(REFERRER_TEXTS) }),
+      (await chooseConsumer()).answerReferralQuestion({
+        referrerText: chooseValue(REFERRER_TEXTS),
+      }),
     obtainDeal: async () =>
-      (await chooseConsumer())[choose(["saveDeal", "requestRedemption"])](chooseContent()),
+      (await chooseConsumer())[chooseValue(["saveDeal", "requestRedemption"])](chooseContent()),
     changeFollow: async () =>
-      (await chooseConsumer())[choose(["followBusiness", "followBusiness", "unfollowBusiness"])](),
+      (await chooseConsumer())[
+        chooseValue(["followBusiness", "followBusiness", "unfollowBusiness"])
+      ](),
     deleteAccount: async () => (await chooseConsumer()).deleteAccount(),
 
-    advanceClock: async () => clock.advance(choose([{ hours: 2 }, { days: 8 }, { days: 35 }])),
+    advanceClock: async () => clock.advance(chooseValue([{ hours: 2 }, { days: 8 }, { days: 35 }])),
     runScheduledJobs: () => backend.runScheduledJobs(),
     async runScheduledJobsWhileLapsed() {
       await backend.setSubscriptionStatus(businessId, "past_due");

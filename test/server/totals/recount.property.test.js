@@ -20,22 +20,22 @@ const RECENT_RECORD_COUNT = 5;
 /** Returns the choice functions of `createActions`, and `addPaths` to register written documents. */
 function createChooser(fixture) {
   const randomIntegers = fc.sample(fc.noBias(fc.nat()), { seed: SEED, numRuns: 20_000 });
-  const choose = (values) => values[randomIntegers.pop() % values.length];
+  const chooseValue = (values) => values[randomIntegers.pop() % values.length];
   // Generated ids differ between runs, so records are chosen by their order of creation.
   const recordPaths = new Set();
 
   return {
-    choose,
+    chooseValue,
     addPaths: (paths) => paths.forEach((path) => recordPaths.add(path)),
     chooseId(collectionName) {
       const prefix = `businesses/${fixture.businessId}/${collectionName}/`;
       const paths = [...recordPaths].filter((path) => path.startsWith(prefix));
-      return choose([`${prefix}missing`, ...paths].slice(-RECENT_RECORD_COUNT)).slice(
+      return chooseValue([`${prefix}missing`, ...paths].slice(-RECENT_RECORD_COUNT)).slice(
         prefix.length,
       );
     },
     async chooseConsumer() {
-      const { name: displayName, email: contact } = choose(PEOPLE);
+      const { name: displayName, email: contact } = chooseValue(PEOPLE);
       return (await backend.createUser({ displayName, contact })).withBusiness(fixture.businessId);
     },
   };
@@ -52,8 +52,8 @@ test("every stored total equals a recount after a random mix of actions", async 
 
   /** Favors the actions that have changed nothing yet, so that the mix exercises every one. */
   function chooseActionName() {
-    const isFavored = ineffectiveActionNames.size > 0 && chooser.choose([true, false, false]);
-    return chooser.choose(isFavored ? [...ineffectiveActionNames] : actionNames);
+    const isFavored = ineffectiveActionNames.size > 0 && chooser.chooseValue([true, false, false]);
+    return chooser.chooseValue(isFavored ? [...ineffectiveActionNames] : actionNames);
   }
 
   async function runAction(actionName) {

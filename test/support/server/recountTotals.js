@@ -20,7 +20,7 @@ const COLLECTION_NAMES = [
   "totals",
 ];
 
-function count(records, predicate = () => true) {
+function countRecords(records, predicate = () => true) {
   return records.filter(predicate).length;
 }
 
@@ -47,8 +47,8 @@ function countRequestStages(requests) {
     ({ channel }) => channel,
     (channelRequests) => ({
       sent: channelRequests.length,
-      opened: count(channelRequests, ({ openedAt }) => openedAt),
-      answered: count(channelRequests, ({ status }) => status === "completed"),
+      opened: countRecords(channelRequests, ({ openedAt }) => openedAt),
+      answered: countRecords(channelRequests, ({ status }) => status === "completed"),
     }),
   );
 }
@@ -57,22 +57,25 @@ function recountSummary(records, { isRecent }) {
   const { customers, reviews, reviewRequests, referralAnswers, content } = records;
   const isPending = ({ status }) => status === "pending";
   return {
-    customerCount: count(customers, ({ erased }) => !erased),
+    customerCount: countRecords(customers, ({ erased }) => !erased),
     starCounts: countBy(reviews, ({ stars }) => stars),
     textCounts: countBy(reviews, ({ textStatus }) => textStatus),
-    reportedReviewCount: count(reviews, ({ reported }) => reported),
-    pendingRequestCount: count(
+    reportedReviewCount: countRecords(reviews, ({ reported }) => reported),
+    pendingRequestCount: countRecords(
       reviewRequests,
       (request) =>
         hasReachedCustomer(request) && ["pending", "opened", "failed"].includes(request.status),
     ),
     requestCounts: countRequestStages(reviewRequests),
     referralCount: referralAnswers.length,
-    recentReferralCount: count(referralAnswers, isRecent),
+    recentReferralCount: countRecords(referralAnswers, isRecent),
     contentCounts: countBy(content, ({ status }) => status),
-    heldContentCount: count(content, ({ isHeld, status }) => isHeld && status === "scheduled"),
-    pendingRedemptionCount: count(records.redemptions, isPending),
-    pendingLeadCount: count(records.leads, isPending),
+    heldContentCount: countRecords(
+      content,
+      ({ isHeld, status }) => isHeld && status === "scheduled",
+    ),
+    pendingRedemptionCount: countRecords(records.redemptions, isPending),
+    pendingLeadCount: countRecords(records.leads, isPending),
     followerCount: records.followers.length,
   };
 }
@@ -95,23 +98,26 @@ function recountReferrers({ referralAnswers }, { isRecent }) {
     answer.referrerCustomerId ?? `text:${answer.referrerText.trim().toLowerCase()}`;
   return mapGroups(referralAnswers, getReferrer, (answers) => ({
     allTimeCount: answers.length,
-    recentCount: count(answers, isRecent),
+    recentCount: countRecords(answers, isRecent),
     lastAnsweredAt: Math.max(...answers.map(({ answeredAt }) => answeredAt)),
   }));
 }
 
-function recount(records, context) {
+function recountRecords(records, context) {
   const { reviews, dealSaves, redemptions, reviewRequests } = records;
   return {
     summary: recountSummary(records, context),
     months: recountMonths(records, context),
     referrers: recountReferrers(records, context),
     customers: mapById(records.customers, (_, id) => ({
-      reviewCount: count(reviews, ({ customerId }) => customerId === id),
-      savedDealCount: count(dealSaves, ({ customerId }) => customerId === id),
+      reviewCount: countRecords(reviews, ({ customerId }) => customerId === id),
+      savedDealCount: countRecords(dealSaves, ({ customerId }) => customerId === id),
     })),
     redeemedCounts: mapById(records.content, (_, id) =>
-      count(redemptions, ({ contentId, status }) => contentId === id && status === "confirmed"),
+      countRecords(
+        redemptions,
+        ({ contentId, status }) => contentId === id && status === "confirmed",
+      ),
     ),
     dailyMessageCounts: countBy(
       reviewRequests.filter(({ reservation }) => reservation),
@@ -157,6 +163,6 @@ export async function recountTotals({ services, getBusiness, listRecords }) {
   };
   return {
     storedTotals: listNonzeroTotals(readStoredTotals(records)),
-    recountedTotals: listNonzeroTotals(recount(records, context)),
+    recountedTotals: listNonzeroTotals(recountRecords(records, context)),
   };
 }

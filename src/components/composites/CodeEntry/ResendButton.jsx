@@ -5,12 +5,12 @@ import OperationButton from "../OperationButton";
 const RESEND_DELAY_SECONDS = 30;
 
 export default function ResendButton({ delivery, input, onResend }) {
-  const { remainingSeconds, restart } = useCountdown(RESEND_DELAY_SECONDS);
+  const { remainingSeconds, restartCountdown } = useCountdown(RESEND_DELAY_SECONDS);
   const isWaiting = remainingSeconds > 0;
 
   function resendCode() {
     onResend();
-    delivery.execute(input, { successMessage: "New code sent", onSuccess: restart });
+    delivery.execute(input, { successMessage: "New code sent", onSuccess: restartCountdown });
   }
 
   return (

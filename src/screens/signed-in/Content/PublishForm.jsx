@@ -19,7 +19,7 @@ import { DATE_FIELD_NAMES, usePublishForm } from "./usePublishForm";
 const MIN_FULL_LABEL_WIDTH = 360;
 
 export default function PublishForm({ content }) {
-  const { form, action, validate, draftOperation, saveDraft } = usePublishForm(content);
+  const { form, action, validateForm, draftOperation, saveDraft } = usePublishForm(content);
   const preview = useDisclosure();
   const { width } = useLayout();
   const isPublished = content !== null && !isUnpublished(content);
@@ -27,7 +27,7 @@ export default function PublishForm({ content }) {
 
   function openPreview() {
     Keyboard.dismiss();
-    return validate(() => {
+    return validateForm(() => {
       form.operation.reset();
       preview.open();
     });

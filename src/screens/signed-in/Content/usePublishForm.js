@@ -87,7 +87,7 @@ export function usePublishForm(content) {
   }
 
   /** Calls `onValid` unless a field, or the schedule of a publication, has an error to show. */
-  function validate(onValid) {
+  function validateForm(onValid) {
     return form.handleSubmit((values) => {
       const error = action.isEdit ? null : findPublicationError(values, timeZone);
       if (error) form.setError(error.fieldName, { message: error.message });
@@ -95,5 +95,5 @@ export function usePublishForm(content) {
     })();
   }
 
-  return { form: { ...form, submit }, action, validate, draftOperation, saveDraft };
+  return { form: { ...form, submit }, action, validateForm, draftOperation, saveDraft };
 }

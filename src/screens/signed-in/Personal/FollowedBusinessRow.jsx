@@ -15,7 +15,7 @@ export default function FollowedBusinessRow({ row, onUnfollowed }) {
   const unfollowOperation = useConfirmedOperation("unfollowBusiness");
   const isMuted = user.notificationSettings.mutedBusinessIds.includes(businessId);
 
-  function unfollow() {
+  function confirmUnfollow() {
     const dialog = {
       title: `Unfollow ${name}?`,
       message: "You won’t hear about its deals, posts, tips or events.",
@@ -45,7 +45,7 @@ export default function FollowedBusinessRow({ row, onUnfollowed }) {
             loading={unfollowOperation.isPending}
             disabled={Boolean(unfollowOperation.blocker)}
             hint={unfollowOperation.blocker?.message}
-            onPress={unfollow}
+            onPress={confirmUnfollow}
           />
         }
       />

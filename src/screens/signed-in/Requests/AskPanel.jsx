@@ -23,7 +23,7 @@ const MESSAGE_CHANNEL_NAMES = Object.keys(MESSAGE_CHANNELS);
 export default function AskPanel({ customer }) {
   const navigation = useNavigation();
   const { business, timeZone, isOwner } = useAccount();
-  const { send, activeChannel, blocker, operations } = useSendRequest({
+  const { sendRequest, activeChannel, blocker, operations } = useSendRequest({
     onSent: () => navigation.isFocused() && navigation.goBack(),
   });
   const { isNarrow } = useLayout();
@@ -83,7 +83,7 @@ export default function AskPanel({ customer }) {
             loading={activeChannel === channel}
             disabled={isDisabled || Boolean(blockers[channel])}
             hint={(blocker ?? blockers[channel])?.message}
-            onPress={() => send({ customer, channel })}
+            onPress={() => sendRequest({ customer, channel })}
           />
         ))}
         <Button
@@ -100,7 +100,7 @@ export default function AskPanel({ customer }) {
           customer={customer}
           channels={openChannels}
           disabled={isDisabled}
-          onSend={(channel) => send({ customer, channel, fromOwnPhone: true })}
+          onSend={(channel) => sendRequest({ customer, channel, fromOwnPhone: true })}
         />
       ) : null}
     </Stack>

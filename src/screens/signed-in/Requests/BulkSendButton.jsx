@@ -3,14 +3,14 @@ import { CHANNEL_ICONS } from "./requestLabels";
 
 /** Sends to `customers` on `channel`. `bulkSend` is a `useBulkSend` result. */
 export default function BulkSendButton({ bulkSend, customers, channel, ...buttonProps }) {
-  const { operation, send, activeChannel } = bulkSend;
+  const { operation, sendRequests, activeChannel } = bulkSend;
   return (
     <OperationButton
       operation={operation}
       icon={CHANNEL_ICONS[channel]}
       loading={activeChannel === channel}
       disabled={operation.isPending}
-      onPress={() => send(customers, channel)}
+      onPress={() => sendRequests(customers, channel)}
       {...buttonProps}
     />
   );

@@ -6,7 +6,7 @@ import { useCustomer } from "./useCustomer";
 /** Sends the failed `request` again, to the contact that its customer has now. */
 export default function RetryRequestAction({ request }) {
   const customer = useCustomer(request.customerId);
-  const { send, activeChannel, blocker, operations } = useSendRequest();
+  const { sendRequest, activeChannel, blocker, operations } = useSendRequest();
   return (
     <>
       <OperationNotice hideOffline operations={operations} />
@@ -19,7 +19,7 @@ export default function RetryRequestAction({ request }) {
         disabled={!customer || Boolean(blocker)}
         hint={blocker?.message}
         onPress={() =>
-          send({ customer, channel: request.channel, fromOwnPhone: request.isFromOwnPhone })
+          sendRequest({ customer, channel: request.channel, fromOwnPhone: request.isFromOwnPhone })
         }
       />
     </>

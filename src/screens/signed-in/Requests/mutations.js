@@ -21,7 +21,7 @@ function getSentMessage({ customer, channel }) {
 }
 
 /**
- * Returns `send({ customer, channel, fromOwnPhone })`, which texts or emails a review request, with
+ * Returns `sendRequest({ customer, channel, fromOwnPhone })`, which texts or emails a review request, with
  * the `operations` to pass to OperationNotice and the `activeChannel` while a send is under way.
  */
 export function useSendRequest({ onSent } = {}) {
@@ -51,7 +51,7 @@ export function useSendRequest({ onSent } = {}) {
     setIsSendingFromOwnPhone(false);
   }
 
-  async function send(target) {
+  async function sendRequest(target) {
     const { customer, channel, fromOwnPhone = false } = target;
     if (!(await confirmSendTime(channel))) return;
     composer.reset();
@@ -68,7 +68,7 @@ export function useSendRequest({ onSent } = {}) {
   }
 
   return {
-    send,
+    sendRequest,
     activeChannel: sendOperation.isPending || isSendingFromOwnPhone ? lastChannel : null,
     blocker: sendOperation.blocker,
     operations: [sendOperation, reportOperation, composer],

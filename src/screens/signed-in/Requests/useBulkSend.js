@@ -9,7 +9,7 @@ function getSuccessMessage({ results }) {
 }
 
 /**
- * Returns `send(customers, channel)` and `resultsById`: null before the first send, then each
+ * Returns `sendRequests(customers, channel)` and `resultsById`: null before the first sendRequests, then each
  * customer's latest `{ channel, outcome, retryAt? }`.
  */
 export function useBulkSend() {
@@ -18,7 +18,7 @@ export function useBulkSend() {
   const [resultsById, setResultsById] = useState(null);
   const [lastChannel, setLastChannel] = useState(null);
 
-  async function send(customers, channel) {
+  async function sendRequests(customers, channel) {
     if (!(await confirmSendTime(channel))) return;
     setLastChannel(channel);
 
@@ -33,5 +33,10 @@ export function useBulkSend() {
     );
   }
 
-  return { operation, send, resultsById, activeChannel: operation.isPending ? lastChannel : null };
+  return {
+    operation,
+    sendRequests,
+    resultsById,
+    activeChannel: operation.isPending ? lastChannel : null,
+  };
 }
