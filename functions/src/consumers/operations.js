@@ -1,5 +1,5 @@
 import { getContacts } from "../contracts/contacts.js";
-import { findRecord, preloadRecord } from "../core/records.js";
+import { findRecord } from "../core/records.js";
 import { requireObtainableDeal } from "../redemptions/dealAvailability.js";
 import { storeDealSave } from "../redemptions/dealSaves.js";
 import { issueRedemption } from "../redemptions/issueRedemption.js";
@@ -14,16 +14,12 @@ async function answerReferralQuestion(scope) {
 }
 
 async function saveDeal(scope) {
-  const [deal, customer] = await Promise.all([
-    findRecord(scope, "content", scope.input.contentId),
-    linkConsumer(scope),
-  ]);
+  const deal = await findRecord(scope, "content", scope.input.contentId);
   requireObtainableDeal(scope, deal);
-  await storeDealSave(scope, deal, customer);
+  await storeDealSave(scope, deal, await linkConsumer(scope));
 }
 
 async function requestRedemption(scope) {
-  preloadRecord(scope, "content", scope.input.contentId);
   const { id, code } = await issueRedemption(scope, {
     contentId: scope.input.contentId,
     customer: await linkConsumer(scope),

@@ -8,6 +8,7 @@ import { BUSINESS_NOT_FOUND_MESSAGE } from "./businessScope.js";
 import { createKeyedHash } from "./crypto.js";
 import { getDocuments } from "./documents.js";
 import { parseInput } from "./input.js";
+import { preloadInputRecords } from "./preloadInputRecords.js";
 import { getBusinessReference } from "./records.js";
 import { createNotFoundRefusal, createRefusal } from "./refusals.js";
 import { addDuration } from "./time.js";
@@ -51,6 +52,7 @@ function convertDates(result) {
 async function runHandler(scope, { operationName, userId, idempotencyReference }) {
   const { input, transaction, now } = scope;
   const businessReference = input.businessId && getBusinessReference(scope, input.businessId);
+  if (transaction && businessReference) preloadInputRecords(scope);
   const { idempotencyRecord, ...documents } = await getNamedDocuments(scope, {
     idempotencyRecord: idempotencyReference,
     user: getUserReference(scope, userId),

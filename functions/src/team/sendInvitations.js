@@ -9,7 +9,7 @@ import {
 import { completeSetupStep } from "../core/businessScope.js";
 import { getDocument } from "../core/documents.js";
 import { parseContact } from "../core/input.js";
-import { consumeRateLimit } from "../core/rateLimits.js";
+import { consumeRateLimit, getRateLimitReference } from "../core/rateLimits.js";
 import { createRecord, deleteRecord, findRecord, updateRecord } from "../core/records.js";
 import { createFieldRefusal } from "../core/refusals.js";
 import { addDuration } from "../core/time.js";
@@ -34,14 +34,30 @@ async function requireNonMember(scope, contact) {
   }
 }
 
+/** Returns the `[limit, key]` of each rate limit on an invitation to `contact`. */
+function listRateLimits({ business }, contact) {
+  return [
+    [BUSINESS_RATE_LIMIT, business.id],
+    [CONTACT_RATE_LIMIT, `${business.id}:${contact}`],
+  ];
+}
+
+function preloadInvitationChecks(scope, contact) {
+  const limitReferences = listRateLimits(scope, contact).map(([limit, key]) =>
+    getRateLimitReference(scope.services, limit, key),
+  );
+  scope.transaction.preload(getUserContactReference(scope, contact), ...limitReferences);
+}
+
 /** Creates an invitation, or renews `storedInvitation`, and sends its message after the commit. */
 async function issueInvitation(scope, { inviteContact, permissions }, storedInvitation) {
   const { services, transaction, now, user, business, membership } = scope;
   requireNoDenial(findGrantDenial(membership, permissions));
   await Promise.all([
     requireNonMember(scope, inviteContact),
-    consumeRateLimit(scope, BUSINESS_RATE_LIMIT, business.id),
-    consumeRateLimit(scope, CONTACT_RATE_LIMIT, `${business.id}:${inviteContact}`),
+    ...listRateLimits(scope, inviteContact).map(([limit, key]) =>
+      consumeRateLimit(scope, limit, key),
+    ),
   ]);
 
   const isFromOwnPhone = getContactType(inviteContact) === "phone" && !services.smsSender;
@@ -73,6 +89,7 @@ async function issueInvitation(scope, { inviteContact, permissions }, storedInvi
 export async function inviteMember(scope) {
   const { input, business, now } = scope;
   const inviteContact = parseContact(input.contact, business.countryCode);
+  preloadInvitationChecks(scope, inviteContact);
   const [storedInvitation] = await listInvitations(scope, [inviteContact]);
   if (storedInvitation && getMembershipStatus(storedInvitation, now) === "invited") {
     const message = "They already have an invitation. You can resend it from Team.";
