@@ -9,7 +9,7 @@ function getSuccessMessage({ results }) {
 }
 
 /**
- * Returns `sendRequests(customers, channel)` and `resultsById`: null before the first sendRequests, then each
+ * Returns `sendRequests(customers, channel)` and `resultsById`: null before the first send, then each
  * customer's latest `{ channel, outcome, retryAt? }`.
  */
 export function useBulkSend() {
