@@ -199,3 +199,15 @@ test("disables notification settings offline", async () => {
 
   expect(screen.getByRole("switch", { name: "Deals" })).toBeDisabled();
 });
+
+test("lists an ended deal under Ended", async () => {
+  const { owner, businessId } = await backend.createEmptyBusinessFixture();
+  const { contentId } = await owner.createContent(DEAL);
+  await backend.services.firestore
+    .doc(`businesses/${businessId}/content/${contentId}`)
+    .update({ status: "ended", endsAt: backend.clock.getNow() });
+
+  await renderApp({ client: owner, route: "Posts", params: { tab: "ended" } });
+
+  expect(await screen.findByText(DEAL.title)).toBeOnTheScreen();
+});
