@@ -1,6 +1,5 @@
 import { nanoid } from "@reduxjs/toolkit";
 import { useRef } from "react";
-import { findAccessBlocker } from "sentby-functions/contracts/access.js";
 import { operationContracts } from "sentby-functions/contracts/operationContracts.js";
 import { useServices } from "../../services/ServicesContext";
 import { callOperation } from "../callFunction";
@@ -18,7 +17,7 @@ export function useOperation(operationName) {
   // repeat of a timed-out call, by Retry or by a second press, return the first result.
   const idempotencyKeyRef = useRef(null);
 
-  const request = useRequest(async (input) => {
+  async function sendOperation(input) {
     idempotencyKeyRef.current ??= nanoid();
     const fullInput = account.businessId ? { businessId: account.businessId, ...input } : input;
     try {
@@ -34,8 +33,7 @@ export function useOperation(operationName) {
       if (!error.isRetryable) idempotencyKeyRef.current = null;
       throw error;
     }
-  });
+  }
 
-  const accessBlocker = findAccessBlocker(operationContracts[operationName], account);
-  return { ...request, blocker: accessBlocker ?? request.blocker };
+  return useRequest(sendOperation, operationContracts[operationName]);
 }

@@ -1,8 +1,10 @@
 import { useRef, useState } from "react";
 import { useDispatch } from "react-redux";
+import { findAccessBlocker } from "sentby-functions/contracts/access.js";
 import { useServices } from "../../services/ServicesContext";
 import { showSnackbar } from "../overlaySlice";
 import { OFFLINE_BLOCKER, UNEXPECTED_ERROR } from "../requestErrors";
+import { useAccount } from "./useAccount";
 import { useIsOnline } from "./useIsOnline";
 
 const IDLE_STATE = { isPending: false, error: null };
@@ -10,11 +12,13 @@ const IDLE_STATE = { isPending: false, error: null };
 /**
  * Tracks a write that the user starts. `sendRequest(input)` resolves to a result or rejects with a
  * request error. `execute` resolves to `{ result }` or `{ error }`, or to `{}` for a press that is
- * ignored because the previous one is pending.
+ * ignored because the previous one is pending. `blocker` covers the access level and subscription
+ * in `contract`, and then being offline.
  */
-export function useRequest(sendRequest) {
+export function useRequest(sendRequest, contract = { access: "signedIn" }) {
   const { haptics } = useServices();
   const dispatch = useDispatch();
+  const account = useAccount();
   const isOnline = useIsOnline();
   const [state, setState] = useState(IDLE_STATE);
   const isPendingRef = useRef(false);
@@ -46,7 +50,7 @@ export function useRequest(sendRequest) {
 
   return {
     ...state,
-    blocker: isOnline ? null : OFFLINE_BLOCKER,
+    blocker: findAccessBlocker(contract, account) ?? (isOnline ? null : OFFLINE_BLOCKER),
     execute,
     retry: () => execute(...lastArgumentsRef.current),
     reset: () => setState((currentState) => ({ ...currentState, error: null })),

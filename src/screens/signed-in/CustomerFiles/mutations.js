@@ -1,5 +1,4 @@
 import { useState } from "react";
-import { findAccessBlocker } from "sentby-functions/contracts/access.js";
 import { toDateTime } from "sentby-functions/contracts/formatting.js";
 import { operationContracts } from "sentby-functions/contracts/operationContracts.js";
 import {
@@ -78,7 +77,7 @@ export function useExport(kind) {
   const services = useServices();
   const account = useAccount();
 
-  const request = useRequest(async () => {
+  async function shareExport() {
     let text = "";
     let cursor = null;
     do {
@@ -89,8 +88,7 @@ export function useExport(kind) {
     } while (cursor);
     const fileName = `sentby-${kind}-${toDateTime(Date.now(), account.timeZone).toISODate()}.csv`;
     await services.sharing.shareFile({ fileName, mimeType: "text/csv", text });
-  });
+  }
 
-  const accessBlocker = findAccessBlocker(operationContracts.exportRecords, account);
-  return { ...request, blocker: accessBlocker ?? request.blocker };
+  return useRequest(shareExport, operationContracts.exportRecords);
 }

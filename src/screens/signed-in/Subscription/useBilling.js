@@ -1,5 +1,4 @@
 import { useEffect, useMemo, useState } from "react";
-import { findAccessBlocker } from "sentby-functions/contracts/access.js";
 import { useServices } from "../../../services/ServicesContext";
 import { applyTimeout } from "../../../store/callFunction";
 import { useAccount } from "../../../store/hooks/useAccount";
@@ -30,21 +29,21 @@ function useIsUnreachable(billingService) {
  */
 export function useBilling() {
   const { createBillingService } = useServices();
-  const account = useAccount();
-  const { businessId, business } = account;
+  const { businessId, business } = useAccount();
   const billingService = useMemo(
     () => createBillingService(businessId),
     [createBillingService, businessId],
   );
   // No timeout applies: on iOS the call lasts until the owner closes the page.
-  const request = useRequest(({ methodName }) =>
-    billingService[methodName]().catch((error) => Promise.reject(toRequestError(error))),
+  const request = useRequest(
+    ({ methodName }) =>
+      billingService[methodName]().catch((error) => Promise.reject(toRequestError(error))),
+    { access: "owner" },
   );
-  const blocker = findAccessBlocker({ access: "owner" }, account) ?? request.blocker;
 
   return {
     status: business.subscriptionStatus,
     isUnreachable: useIsUnreachable(billingService),
-    request: { ...request, blocker },
+    request,
   };
 }
