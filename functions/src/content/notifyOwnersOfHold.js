@@ -1,14 +1,11 @@
 import { logger } from "firebase-functions";
 import { getDocuments, queryDocuments } from "../core/documents.js";
-import { getCollection } from "../core/records.js";
 import { renderEmail } from "../mail/renderEmail.js";
+import { buildOwnerQuery } from "../team/owners.js";
 import { getUserReference } from "../users/userRecords.js";
 
 async function getOwnerUsers(scope) {
-  const query = getCollection(scope, "memberships")
-    .where("role", "==", "owner")
-    .where("status", "==", "active");
-  const memberships = await queryDocuments(scope, query);
+  const memberships = await queryDocuments(scope, buildOwnerQuery(scope));
   const references = memberships.map(({ userId }) => getUserReference(scope, userId));
   return (await getDocuments(scope, references)).filter(Boolean);
 }

@@ -3,7 +3,8 @@ import { getContacts } from "../contracts/contacts.js";
 import { loadBusinessScope } from "../core/businessScope.js";
 import { deleteRecord } from "../core/records.js";
 import { createRefusal } from "../core/refusals.js";
-import { isLastOwner } from "../team/lastOwner.js";
+import { isLastOwner } from "../team/owners.js";
+import { revokeSentInvitations } from "../team/restrictInvitations.js";
 import { getUserContactReference, getUserReference } from "../users/userRecords.js";
 import { schedulePurge } from "./purges.js";
 
@@ -36,7 +37,9 @@ export async function deleteAccount(scope) {
     throw createRefusal("last_owner", message, { businessId: business.businessId });
   }
   for (const membership of memberships) {
-    deleteRecord(getMembershipScope(scope, membership), "memberships", membership);
+    const membershipScope = getMembershipScope(scope, membership);
+    await revokeSentInvitations(membershipScope, membership);
+    deleteRecord(membershipScope, "memberships", membership);
   }
   for (const contact of getContacts(user)) {
     transaction.delete(getUserContactReference(scope, contact));

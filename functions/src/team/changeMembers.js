@@ -1,18 +1,15 @@
 import { createPermissions, isActiveMember, PERMISSION_NAMES } from "../contracts/access.js";
-import { getContacts } from "../contracts/contacts.js";
 import {
   findGrantDenial,
   findMemberChangeDenial,
   findPermissionChangeDenial,
   isInvitation,
 } from "../contracts/team.js";
-import { getDocument } from "../core/documents.js";
-import { deleteRecord, requireRecord, updateRecord } from "../core/records.js";
-import { createNotFoundRefusal, createRefusal } from "../core/refusals.js";
-import { getUserReference } from "../users/userRecords.js";
-import { listInvitations } from "./invitationRecords.js";
-import { isLastOwner } from "./lastOwner.js";
+import { requireRecord, updateRecord } from "../core/records.js";
+import { createNotFoundRefusal } from "../core/refusals.js";
+import { endMembership } from "./endMembership.js";
 import { requireNoDenial } from "./requireNoDenial.js";
+import { restrictSentInvitations } from "./restrictInvitations.js";
 
 /** Returns the membership `input.membershipId` if it is active and the caller may change it. */
 async function requireEditableMember(scope, { allowsInvitation = false } = {}) {
@@ -31,6 +28,7 @@ export async function setMemberPermission(scope) {
   requireNoDenial(findPermissionChangeDenial(scope.membership, member));
   requireNoDenial(findGrantDenial(scope.membership, change));
   updateRecord(scope, "memberships", member, { permissions: { ...member.permissions, ...change } });
+  if (!isGranted) await restrictSentInvitations(scope, member, permissionName);
 }
 
 export async function setMemberListed(scope) {
@@ -44,22 +42,7 @@ export async function makeOwner(scope) {
   updateRecord(scope, "memberships", member, { role: "owner", permissions });
 }
 
-async function endMembership(scope, member) {
-  if (await isLastOwner(scope, member)) {
-    const message = "A business needs an owner. Make someone else an owner first.";
-    throw createRefusal("last_owner", message);
-  }
-  updateRecord(scope, "memberships", member, { status: "removed", listed: false });
-
-  // An earlier invitation to a contact that the member added later would let them rejoin.
-  const user = await getDocument(scope, getUserReference(scope, member.userId));
-  const invitations = user ? await listInvitations(scope, getContacts(user)) : [];
-  invitations.forEach((invitation) => deleteRecord(scope, "memberships", invitation));
-}
-
 export async function removeMember(scope) {
-  // An active membership's id is its user's id.
-  scope.transaction.preload(getUserReference(scope, scope.input.membershipId));
   await endMembership(scope, await requireEditableMember(scope));
 }
 

@@ -70,6 +70,7 @@ async function issueInvitation(scope, { inviteContact, permissions }, storedInvi
     listed: false,
     status: "invited",
     deliveryStatus: isFromOwnPhone ? "own_phone" : "sending",
+    invitedByUserId: user.id,
     invitedByName: user.displayName || business.name,
     invitedAt: now,
     expiresAt: addDuration(now, { days: INVITATION_LIFETIME_DAYS }),
