@@ -5,6 +5,7 @@ import { addDuration } from "../core/time.js";
 import { waitForAll } from "../core/waitForAll.js";
 import { purgeAccount } from "./purgeAccount.js";
 import { purgeBusiness } from "./purgeBusiness.js";
+import { purgeDeal } from "./purgeDeal.js";
 
 // Every purge runs twice: at once, and again in the scheduled job after the longest function
 // timeout. The second run finishes an interrupted first one, and deletes what operations that were
@@ -12,13 +13,16 @@ import { purgeBusiness } from "./purgeBusiness.js";
 const FINAL_RUN_DELAY = { milliseconds: BULK_TIMEOUT_MS, minutes: 1 };
 const MAX_PURGES_PER_RUN = 20;
 
-const purgeFunctionsByKind = { account: purgeAccount, business: purgeBusiness };
+const purgeFunctionsByKind = { account: purgeAccount, business: purgeBusiness, deal: purgeDeal };
 
 function getPurgeCollection({ firestore }) {
   return firestore.collection("pendingPurges");
 }
 
-/** Purges the "account" or "business" `targetId` after `scope.transaction` commits. */
+/**
+ * Purges the "account", "business" or "deal" `targetId` after `scope.transaction` commits. A deal's
+ * `targetId` is its document path.
+ */
 export function schedulePurge({ services, transaction, now }, kind, targetId) {
   const dueAt = addDuration(now, FINAL_RUN_DELAY);
   transaction.create(getPurgeCollection(services).doc(), { kind, targetId, dueAt });

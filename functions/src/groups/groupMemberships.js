@@ -1,6 +1,6 @@
 import { MAX_GROUPS_PER_BUSINESS } from "../contracts/groups.js";
 import { createRecord, deleteRecord, findRecord, getCollection } from "../core/records.js";
-import { createRefusal } from "../core/refusals.js";
+import { createNotFoundRefusal, createRefusal } from "../core/refusals.js";
 import { requireGroup } from "./groupRecords.js";
 
 async function countGroupMemberships(scope) {
@@ -39,5 +39,6 @@ export async function requestToJoinGroup(scope) {
 /** Ends a membership or withdraws a request. */
 export async function leaveGroup(scope) {
   const groupMembership = await findRecord(scope, "groupMemberships", scope.input.groupId);
-  if (groupMembership) deleteRecord(scope, "groupMemberships", groupMembership);
+  if (!groupMembership) throw createNotFoundRefusal("Your business isn’t in this group.");
+  deleteRecord(scope, "groupMemberships", groupMembership);
 }

@@ -1,5 +1,6 @@
 import { runBusinessTransaction } from "sentby-functions/core/businessScope.js";
 import { createRecord } from "sentby-functions/core/records.js";
+import { interruptTransactions } from "../../support/server/interruptTransactions.js";
 import { setUpBackend } from "../../support/server/setUpBackend.js";
 
 const backend = setUpBackend();
@@ -52,13 +53,35 @@ test("leaves another deal's redemption pending", async () => {
   expect(await getSummary()).toMatchObject({ pendingRedemptionCount: 1 });
 });
 
-test("uncounts an item once when its deletion is repeated", async () => {
-  const { owner, contentId, getSummary } = await createDealFixture();
-  await owner.deleteContent({ contentId });
+test("declines the remaining redemptions in the scheduled job after an interruption", async () => {
+  const { owner, contentId, addRedemptions, getSummary } = await createDealFixture();
+  await addRedemptions(101, { status: "pending" });
+  await interruptTransactions(backend.services, 1, () => owner.deleteContent({ contentId }));
+  const interruptedCount = (await getSummary()).pendingRedemptionCount;
+  backend.clock.advance({ minutes: 6 });
 
-  await owner.deleteContent({ contentId });
+  await backend.runScheduledJobs();
+
+  expect([interruptedCount, (await getSummary()).pendingRedemptionCount]).toEqual([1, 0]);
+});
+
+test("uncounts an item once when its deletion is retried with the same key", async () => {
+  const { owner, contentId, getSummary } = await createDealFixture();
+  await owner.deleteContent({ contentId }, { idempotencyKey: "deletion" });
+
+  await owner.deleteContent({ contentId }, { idempotencyKey: "deletion" });
 
   expect((await getSummary()).contentCounts).toEqual({ live: 0 });
+});
+
+test("rejects deleting an item that a teammate deleted first", async () => {
+  const { owner, contentId, addMember } = await createDealFixture();
+  const teammate = await addMember({ permissionNames: ["publish"] });
+  await teammate.deleteContent({ contentId });
+
+  await expect(owner.deleteContent({ contentId })).rejects.toMatchObject({
+    details: { reason: "not_found" },
+  });
 });
 
 test("deletes an item without an active subscription", async () => {

@@ -70,7 +70,6 @@ export const contentContracts = {
   },
   deleteContent: {
     access: "publish",
-    mode: "bulk",
     schema: createBusinessInputSchema({ contentId: idSchema }),
   },
 };
