@@ -2,7 +2,7 @@ import { sendOneTimeCode, verifyOneTimeCode } from "../auth/oneTimeCodes.js";
 import { getContacts, getContactType } from "../contracts/contacts.js";
 import { getDocuments } from "../core/documents.js";
 import { parseContact } from "../core/input.js";
-import { createFieldRefusal } from "../core/refusals.js";
+import { createFieldRefusal, createNotFoundRefusal } from "../core/refusals.js";
 import { getUserContactReference, getUserReference } from "../users/userRecords.js";
 
 const CONTACT_NOUNS = { email: "email", phone: "mobile number" };
@@ -35,6 +35,7 @@ async function assignContact(scope, userId, contact) {
   const userReference = getUserReference(scope, userId);
   const contactReference = getUserContactReference(scope, contact);
   const [user, userContact] = await getDocuments(scope, [userReference, contactReference]);
+  if (!user) throw createNotFoundRefusal("This account was deleted.");
   requireUnsetContactType(user, contact);
   const contactType = getContactType(contact);
   if (userContact) {

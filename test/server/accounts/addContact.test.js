@@ -1,3 +1,4 @@
+import { addContact } from "sentby-functions/accounts/addContact.js";
 import { verifyCode } from "sentby-functions/auth/signIn.js";
 import { createUniqueEmail } from "../../support/fixtures.js";
 import { createWrongCode, getLatestCode } from "../../support/oneTimeCodes.js";
@@ -79,4 +80,16 @@ test("refuses a second contact of the same type", async () => {
   const resultPromise = user.requestContactCode({ contact: createUniqueEmail() });
 
   await expect(resultPromise).rejects.toMatchObject({ details: { reason: "contact_type_exists" } });
+});
+
+test("refuses a contact for an account that is deleted after the access check", async () => {
+  const { user, contact, code } = await createContactCodeFixture("503-555-0138");
+  const scope = {
+    services: backend.services,
+    user: await backend.getDocument(`users/${user.userId}`),
+    input: { contact, code },
+  };
+  await user.deleteAccount();
+
+  await expect(addContact(scope)).rejects.toMatchObject({ details: { reason: "not_found" } });
 });
