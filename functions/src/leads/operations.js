@@ -44,11 +44,17 @@ async function creditReferrer(scope, lead, customer) {
   return "recorded";
 }
 
-async function acceptLead(scope) {
-  const lead = await requirePendingLead(scope);
+function preloadLeadRecords(scope, lead) {
   preloadContactStates(scope, lead);
   preloadRecord(scope, "customers", lead.referrerCustomerId);
   preloadRecord(scope, "referrers", lead.referrerCustomerId);
+  // The customer who matched when the lead arrived is the likely match now.
+  if (lead.customerId) preloadRecord(scope, "referralAnswers", lead.customerId);
+}
+
+async function acceptLead(scope) {
+  const lead = await requirePendingLead(scope);
+  preloadLeadRecords(scope, lead);
   const existingCustomer = await findMatchingCustomer(scope, lead);
   const customer = existingCustomer
     ? updateRecord(scope, "customers", existingCustomer, { lastActivityAt: scope.now })

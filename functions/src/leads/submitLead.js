@@ -42,11 +42,16 @@ export function submitLead(services, { token, fields, clientAddress }) {
     const { business, referrer, now } = scope;
     const contact = parseContact(contactText, business.countryCode);
     const friend = { name, phone: null, email: null, [getContactType(contact)]: contact, message };
-    await consumeRateLimit(scope, ADDRESS_LEAD_LIMIT, [business.id, clientAddress]);
-    await consumeRateLimit(scope, LINK_LEAD_LIMIT, token);
-    if (await isRepeatedLead(scope, friend)) return;
+    await Promise.all([
+      consumeRateLimit(scope, ADDRESS_LEAD_LIMIT, [business.id, clientAddress]),
+      consumeRateLimit(scope, LINK_LEAD_LIMIT, token),
+    ]);
+    const [isRepeated, customer] = await Promise.all([
+      isRepeatedLead(scope, friend),
+      findMatchingCustomer(scope, friend),
+    ]);
+    if (isRepeated) return;
 
-    const customer = await findMatchingCustomer(scope, friend);
     createRecord(scope, "leads", {
       ...friend,
       customerId: customer?.id ?? null,

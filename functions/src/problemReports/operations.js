@@ -1,5 +1,5 @@
 import { getDocument } from "../core/documents.js";
-import { consumeRateLimit } from "../core/rateLimits.js";
+import { consumeRateLimit, getRateLimitReference } from "../core/rateLimits.js";
 import { sanitizeImage } from "../images/images.js";
 
 const REPORT_RATE_LIMIT = { name: "problemReports", maxCount: 20, windowMinutes: 60 };
@@ -8,6 +8,7 @@ async function submitProblemReport(scope) {
   const { services, transaction, now, user, input } = scope;
   // The phone can resend a report long after an idempotency record would have expired.
   const reference = services.firestore.doc(`problemReports/${user.id}_${input.reportId}`);
+  transaction.preload(getRateLimitReference(services, REPORT_RATE_LIMIT, user.id));
   if (await getDocument(scope, reference)) return;
   await consumeRateLimit(scope, REPORT_RATE_LIMIT, user.id);
 
