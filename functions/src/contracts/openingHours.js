@@ -95,10 +95,10 @@ function formatOverlap(earlier, later) {
 export function findOverlap(openingHours) {
   // The eighth day is Monday again, which Sunday night can run into.
   const intervals = listIntervals(openingHours, 0, 8);
-  const index = intervals.findIndex(({ start }, at) => at > 0 && start < intervals[at - 1].end);
-  if (index === -1) return null;
-  const later = intervals[index];
-  return { weekday: later.weekday, message: formatOverlap(intervals[index - 1], later) };
+  const earlierIndex = intervals.findIndex(({ end }, index) => intervals[index + 1]?.start < end);
+  if (earlierIndex === -1) return null;
+  const [earlier, later] = intervals.slice(earlierIndex);
+  return { weekday: later.weekday, message: formatOverlap(earlier, later) };
 }
 
 function formatOpenText(closingMinute, nowMinute) {

@@ -1,6 +1,7 @@
 import { MAX_IMAGE_BYTES } from "../contracts/limits.js";
 import { getCollection } from "../core/records.js";
 import { createFieldRefusal } from "../core/refusals.js";
+import { getPageUrl } from "../pages/pageUrls.js";
 
 const MAX_INPUT_PIXELS = 25_000_000;
 const MAX_OUTPUT_DIMENSION = 1600;
@@ -30,7 +31,7 @@ export async function storeImage(scope, base64, fieldName) {
   const bytes = await sanitizeImage(base64, fieldName);
   const reference = getCollection(scope, "images").doc();
   scope.transaction.create(reference, { bytes, createdAt: scope.now });
-  const url = `${scope.services.settings.pagesBaseUrl}/i/${scope.business.id}/${reference.id}`;
+  const url = getPageUrl(scope.services, `/i/${scope.business.id}/${reference.id}`);
   return { imageId: reference.id, url };
 }
 

@@ -82,6 +82,7 @@ describe("updateBusinessProfile", () => {
     ["timeZone", "Pacific Time"],
     ["description", "a".repeat(501)],
     ["website", "javascript:alert(1)"],
+    ["website", `example.com/${"好".repeat(300)}`], // 2,700 characters when percent-encoded.
     ["googleReviewUrl", "https://reviews.example/cedar"],
   ])("refuses an invalid %s and changes nothing", async (fieldName, value) => {
     const { owner, getBusiness } = await backend.createEmptyBusinessFixture();

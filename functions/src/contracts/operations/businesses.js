@@ -39,8 +39,10 @@ const businessShape = {
 
 /** Parses blank input as null, and other input with `normalizeUrl`, which returns null to refuse. */
 function createOptionalUrlSchema(normalizeUrl, message) {
+  // Percent-encoding lengthens a URL, and the profile form sends the stored one again.
+  const isValid = (text) => normalizeUrl(text)?.length <= MAX_URL_LENGTH;
   return createOptionalTextSchema({ maxLength: MAX_URL_LENGTH })
-    .refine((text) => text === null || normalizeUrl(text) !== null, message)
+    .refine((text) => text === null || isValid(text), message)
     .transform((text) => text && normalizeUrl(text));
 }
 
