@@ -1,18 +1,7 @@
-import { zodResolver } from "@hookform/resolvers/zod";
 import { useCallback, useEffect, useRef, useState } from "react";
 import { useForm } from "react-hook-form";
 import { useAccount } from "../store/hooks/useAccount";
-
-/** Validates the operation's input, but returns the values as typed: the server parses them. */
-function createResolver({ schema, toInput, businessId }) {
-  const resolveInput = zodResolver(schema);
-  // `execute` adds businessId, so a schema that requires it has to see it here too.
-  const scope = schema.shape?.businessId ? { businessId } : {};
-  return async (values, context, options) => {
-    const { errors } = await resolveInput({ ...scope, ...toInput(values) }, context, options);
-    return { values: Object.keys(errors).length === 0 ? values : {}, errors };
-  };
-}
+import { createFormResolver } from "./createFormResolver";
 
 /**
  * A react-hook-form form that submits to a `useOperation` result. Returns the `useForm` result
@@ -30,7 +19,7 @@ export function useOperationForm({
   const { businessId } = useAccount();
   const form = useForm({
     defaultValues,
-    resolver: createResolver({ schema, toInput, businessId }),
+    resolver: createFormResolver({ schema, toInput, businessId }),
   });
   const { setError, formState } = form;
   const { isDirty } = formState;
