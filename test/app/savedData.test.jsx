@@ -8,6 +8,12 @@ import { renderApp } from "../support/app/renderApp";
 
 const STORAGE_KEY = "persist:sentby";
 const REVIEW_TEXT = "Fixed the leak in ten minutes.";
+const BUSY_ERROR = {
+  status: "UNAVAILABLE",
+  message: "Sentby is busy right now. Try again in a moment.",
+  details: { reason: "busy", isRetryable: true },
+};
+const BUSY_RESPONSE = { status: 503, json: async () => ({ error: BUSY_ERROR }) };
 
 /** Renders Home for a business with one review and waits until the other lists are prefetched. */
 async function renderPrefetchedApp() {
@@ -151,4 +157,24 @@ test("adds a customer once when Retry follows a timed-out call that had succeede
 
   await waitFor(() => expect(app.getRouteName()).not.toBe("CustomerForm"));
   expect(await listRecords("customers")).toHaveLength(1);
+});
+
+test("adds a customer when Retry follows a busy refusal", async () => {
+  const { owner, listRecords } = await backend.createEmptyBusinessFixture();
+  const app = await renderApp({ client: owner, route: "CustomerForm" });
+  await userEvent.paste(await screen.findByLabelText("Name"), "Ana Ruiz");
+  const sendRequest = globalThis.fetch;
+  const fetchSpy = jest
+    .spyOn(globalThis, "fetch")
+    .mockImplementation(async (url, options) =>
+      url.endsWith("/executeOperation") ? BUSY_RESPONSE : sendRequest(url, options),
+    );
+  await userEvent.press(screen.getByRole("button", { name: /^(Save|Add customer)/ }));
+  await screen.findByText(BUSY_ERROR.message);
+  fetchSpy.mockRestore();
+
+  await userEvent.press(screen.getByRole("button", { name: "Retry" }));
+
+  await waitFor(() => expect(app.getRouteName()).not.toBe("CustomerForm"));
+  expect(await listRecords("customers")).toMatchObject([{ name: "Ana Ruiz" }]);
 });
