@@ -2,6 +2,8 @@ import { File, Paths } from "expo-file-system";
 import { shareAsync } from "expo-sharing";
 import { Platform, Share } from "react-native";
 
+import { sanitizeFileName } from "./sanitizeFileName";
+
 export const sharing = {
   async shareUrl(url) {
     // Android's share sheet ignores `url`.
@@ -13,8 +15,7 @@ export const sharing = {
   },
 
   async shareFile({ fileName, mimeType, text, base64 }) {
-    // A name derived from a business name may contain path or URI delimiters.
-    const file = new File(Paths.cache, fileName.replace(/[\\/:*?"<>|#%]/g, "-"));
+    const file = new File(Paths.cache, sanitizeFileName(fileName));
     file.write(base64 ?? text, { encoding: base64 === undefined ? "utf8" : "base64" });
     await shareAsync(file.uri, { mimeType });
   },
