@@ -1,3 +1,5 @@
+import { getOffsetKm } from "./distances";
+
 const DEFAULT_RESULT_LIMIT = 20;
 const EXPANSION_BY_ABBREVIATION = new Map([
   ["st", "saint"],
@@ -82,15 +84,12 @@ export function searchTowns(towns, text, { countryCode, limit = DEFAULT_RESULT_L
     .map(({ town }) => town);
 }
 
-/** The closest town to `{ lat, lng }`, however far away it is; null for an empty list. */
-export function findNearestTown(towns, { lat, lng }) {
-  // An equirectangular projection ranks nearby towns correctly without trigonometry per town.
-  const longitudeScale = Math.cos((lat * Math.PI) / 180);
+/** The closest town to `position`, however far away it is; null for an empty list. */
+export function findNearestTown(towns, position) {
   let nearestTown = null;
   let nearestDistance = Infinity;
   for (const town of towns) {
-    const longitudeDelta = ((town.lng - lng + 540) % 360) - 180;
-    const distance = Math.hypot(town.lat - lat, longitudeDelta * longitudeScale);
+    const { distance } = getOffsetKm(position, town);
     if (distance < nearestDistance) {
       nearestTown = town;
       nearestDistance = distance;
