@@ -20,4 +20,5 @@ export const {
   servePages,
   runScheduledJobs,
   notifyFollowers,
+  notifyTeam,
 } = createFunctions(() => createProductionServices(settings));

@@ -9,8 +9,14 @@ const getServices = once(() => createDevServices(createInboxSenders()));
 const getFakeBillingApp = once(() => createFakeBillingApp(getServices()));
 
 // The emulator never fires `runScheduledJobs`; dev/jobTimer.js runs the jobs instead.
-export const { requestCode, verifyCode, executeOperation, servePages, notifyFollowers } =
-  createFunctions(getServices);
+export const {
+  requestCode,
+  verifyCode,
+  executeOperation,
+  servePages,
+  notifyFollowers,
+  notifyTeam,
+} = createFunctions(getServices);
 
 export const serveFakeBilling = onRequest({ cors: true }, (request, response) =>
   getFakeBillingApp()(request, response),

@@ -8,6 +8,7 @@ import { executeOperation } from "./core/executeOperation.js";
 import { getClientAddress } from "./core/rateLimits.js";
 import { notifyFollowers } from "./followers/notifyFollowers.js";
 import { createPagesApp } from "./pages/createPagesApp.js";
+import { notifyTeam } from "./reviews/notificationJobs.js";
 import { runScheduledJobs } from "./runScheduledJobs.js";
 
 /** The app calls the functions directly, so only Google's front end precedes them. */
@@ -40,6 +41,10 @@ export function createFunctions(createServices) {
     notifyFollowers: onDocumentCreated(
       { document: "businesses/{businessId}/fanOutJobs/{contentId}", ...longRunningOptions },
       ({ params }) => notifyFollowers(getServices(), params),
+    ),
+    notifyTeam: onDocumentCreated(
+      "businesses/{businessId}/reviewNotificationJobs/{reviewId}",
+      ({ params }) => notifyTeam(getServices(), params),
     ),
   };
 }

@@ -4,6 +4,7 @@ import { resumeFanOutJobs } from "./followers/notifyFollowers.js";
 import { resumeCustomerRewrites } from "./customers/rewriteCustomerCopies.js";
 import { ageOutAnswers } from "./referrals/ageOutAnswers.js";
 import { settleDueRequests } from "./requests/jobs.js";
+import { resumeNotificationJobs } from "./reviews/notificationJobs.js";
 import { expireInvitations, failUnsentInvitations } from "./team/jobs.js";
 import { finishPurges } from "./deletion/purges.js";
 
@@ -18,6 +19,7 @@ const jobs = [
   publishDueContent,
   endDueContent,
   resumeFanOutJobs,
+  resumeNotificationJobs,
 ];
 
 /** Runs every job, also when one fails, and then throws the failures. */

@@ -9,6 +9,7 @@ import { runTask } from "../lib/runTask.js";
 const EXPECTED_FUNCTION_NAMES = [
   "executeOperation",
   "notifyFollowers",
+  "notifyTeam",
   "requestCode",
   "runScheduledJobs",
   "servePages",

@@ -3,6 +3,7 @@ import { createPermissions } from "sentby-functions/contracts/access.js";
 import { runBusinessTransaction } from "sentby-functions/core/businessScope.js";
 import { createGroup } from "sentby-functions/groups/groupAdministration.js";
 import { createReview } from "sentby-functions/reviews/createReview.js";
+import { notifyTeam } from "sentby-functions/reviews/notificationJobs.js";
 import { buildActiveMembership } from "sentby-functions/team/membershipRecords.js";
 
 export const BUSINESS_INPUT = {
@@ -57,9 +58,12 @@ export function createFixtures(backend) {
         const customerId =
           customer?.id ?? (await owner.createCustomer({ name: customerName })).customerId;
         const reviewer = await getRecord("customers", customerId);
-        return runBusinessTransaction(backend.services, businessId, (scope) =>
+        const review = await runBusinessTransaction(backend.services, businessId, (scope) =>
           createReview(scope, { customer: reviewer, stars, text }),
         );
+        // No trigger fires in a test's own project.
+        await notifyTeam(backend.services, { businessId, reviewId: review.id });
+        return review;
       },
 
       /** Adds an active member without an invitation and returns the member's client. */

@@ -1,7 +1,7 @@
 import { getMonthKey } from "../contracts/formatting.js";
 import { recordActivity } from "../core/activity.js";
 import { createRecord } from "../core/records.js";
-import { notifyOfReview } from "./notifyOfReview.js";
+import { createNotificationJob } from "./notificationJobs.js";
 
 /**
  * Stores a review of `scope.business` and adds it to Home's updates. `stars` and `text` are already
@@ -31,10 +31,9 @@ export function createReviewRecord(scope, { customer, stars, text = null, reques
   return review;
 }
 
-/** Calls `createReviewRecord` with `fields` and notifies the team after the commit. */
+/** Calls `createReviewRecord` with `fields` and queues the team's notification. */
 export function createReview(scope, fields) {
-  const { services, business, transaction } = scope;
   const review = createReviewRecord(scope, fields);
-  transaction.afterCommit(() => notifyOfReview({ services, business }, review));
+  createNotificationJob(scope, review.id);
   return review;
 }

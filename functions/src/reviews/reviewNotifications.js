@@ -6,7 +6,8 @@ import { renderEmail } from "../mail/renderEmail.js";
 import { getPageUrl } from "../pages/pageUrls.js";
 import { getUserReference } from "../users/userRecords.js";
 
-async function listRecipients(scope) {
+/** Returns `{ user, membership }` for each member who may approve reviews. */
+export async function listReviewRecipients(scope) {
   const memberships = await queryDocuments(
     scope,
     getCollection(scope, "memberships")
@@ -36,6 +37,7 @@ function sendPush({ services, business }, review, user) {
     businessId: business.id,
     businessName: business.name,
     refId: review.id,
+    createdAt: review.createdAt,
   });
 }
 
@@ -54,21 +56,27 @@ function sendEmail({ services, business }, review, user) {
   });
 }
 
-/** Never rejects: the review is already stored, and one failed send does not prevent the others. */
-export async function notifyOfReview(scope, review) {
+/** Never rejects, so that one failed send does not prevent the others. */
+async function sendToRecipients(scope, review, recipients, sendMessage) {
   function logFailure(error) {
     const ids = `businessId=${scope.business.id} reviewId=${review.id}`;
     // An SMTP error's message can quote the recipient's address.
     logger.error(`Review notification failed: ${ids} errorCode=${error.code ?? error.name}`);
   }
+  await Promise.all(
+    recipients.map(({ user }) => sendMessage(scope, review, user).catch(logFailure)),
+  );
+}
 
-  const recipients = (await listRecipients(scope).catch(logFailure)) ?? [];
-  const sendPromises = recipients.flatMap(({ user, membership }) => {
-    const { newReviewPush, newReviewEmail } = user.notificationSettings;
-    return [
-      newReviewPush && sendPush(scope, review, user),
-      newReviewEmail && user.email && isOwner(membership) && sendEmail(scope, review, user),
-    ].filter(Boolean);
-  });
-  await Promise.all(sendPromises.map((sendPromise) => sendPromise.catch(logFailure)));
+export function sendReviewPushes(scope, review, recipients) {
+  const pushRecipients = recipients.filter(({ user }) => user.notificationSettings.newReviewPush);
+  return sendToRecipients(scope, review, pushRecipients, sendPush);
+}
+
+export function sendReviewEmails(scope, review, recipients) {
+  const emailRecipients = recipients.filter(
+    ({ user, membership }) =>
+      isOwner(membership) && user.email && user.notificationSettings.newReviewEmail,
+  );
+  return sendToRecipients(scope, review, emailRecipients, sendEmail);
 }
