@@ -2,7 +2,7 @@ import { getContacts } from "sentby-functions/contracts/contacts.js";
 import { runBusinessTransaction } from "sentby-functions/core/businessScope.js";
 import { findOrCreateReferralLink } from "sentby-functions/leads/referralLinks.js";
 import { submitLead } from "sentby-functions/leads/submitLead.js";
-import { issueRedemption } from "sentby-functions/redemptions/issueRedemption.js";
+import { createRandomCode, issueRedemption } from "sentby-functions/redemptions/issueRedemption.js";
 import { demoUsers } from "./logins.js";
 
 const DRAIN_DEAL = "$25 off drain cleaning";
@@ -47,7 +47,12 @@ export async function seedRedemptions({ backend, getClient, setDaysAgo }) {
     const contentId = deals.find(({ title }) => title === event.title).id;
     setDaysAgo(event.daysAgo);
     const { id: redemptionId } = await runBusinessTransaction(services, businessId, (scope) =>
-      issueRedemption(scope, { contentId, customer, contacts: getContacts(customer) }),
+      issueRedemption(scope, {
+        contentId,
+        customer,
+        contacts: getContacts(customer),
+        code: createRandomCode(),
+      }),
     );
     const member = members[index % 3 === 0 ? 1 : 0];
     if (event.operationName) await member[event.operationName]({ redemptionId });

@@ -7,8 +7,8 @@ import { contentHandlers } from "./content/operations.js";
 import { followerHandlers } from "./followers/operations.js";
 import { requestHandlers } from "./requests/operations.js";
 import { customerHandlers } from "./customers/operations.js";
-import { referralHandlers } from "./referrals/operations.js";
-import { consumerHandlers } from "./consumers/operations.js";
+import { referralHandlers, referralPreloaders } from "./referrals/operations.js";
+import { consumerHandlers, consumerPreloaders } from "./consumers/operations.js";
 import { leadHandlers } from "./leads/operations.js";
 import { redemptionHandlers } from "./redemptions/operations.js";
 import { reviewHandlers } from "./reviews/operations.js";
@@ -36,3 +36,9 @@ export const operationHandlers = {
   ...groupHandlers,
   ...deletionHandlers,
 };
+
+/**
+ * Maps a name to a function that preloads records for its handler, in the pipeline's first round
+ * trip. The `business` and `user` of its scope have only an `id`.
+ */
+export const operationPreloaders = { ...consumerPreloaders, ...referralPreloaders };

@@ -1,6 +1,6 @@
 import { httpsCallable } from "firebase/functions";
 import { BULK_TIMEOUT_MS, DEFAULT_TIMEOUT_MS } from "sentby-functions/contracts/limits.js";
-import { operationContracts } from "sentby-functions/contracts/operationContracts.js";
+import { getOperationMode } from "sentby-functions/contracts/operationContracts.js";
 import { TIMEOUT_ERROR, UNEXPECTED_ERROR } from "./requestErrors";
 
 /** Settles like `promise`, or rejects with `TIMEOUT_ERROR` after `timeoutMs`. */
@@ -32,7 +32,7 @@ export function callFunction(services, functionName, data, timeoutMs = DEFAULT_T
 }
 
 export function callOperation(services, operationName, input, idempotencyKey) {
-  const isBulk = operationContracts[operationName].mode === "bulk";
+  const isBulk = getOperationMode(operationName, input) === "bulk";
   const data = { operationName, input, idempotencyKey };
   return callFunction(services, "executeOperation", data, isBulk ? BULK_TIMEOUT_MS : undefined);
 }

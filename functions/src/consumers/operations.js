@@ -1,16 +1,22 @@
+import { mapValues } from "es-toolkit";
 import { getContacts } from "../contracts/contacts.js";
 import { findRecord } from "../core/records.js";
 import { requireObtainableDeal } from "../redemptions/dealAvailability.js";
 import { storeDealSave } from "../redemptions/dealSaves.js";
-import { issueRedemption } from "../redemptions/issueRedemption.js";
-import { recordReferralAnswer } from "../referrals/recordReferralAnswer.js";
+import {
+  createUnusedCode,
+  issueRedemption,
+  preloadRedemptionQueries,
+} from "../redemptions/issueRedemption.js";
+import { preloadReferrerText, recordReferralAnswer } from "../referrals/recordReferralAnswer.js";
 import { leaveReview } from "./leaveReview.js";
-import { linkConsumer } from "./linkConsumer.js";
+import { findLinkedCustomerId, linkConsumer, preloadConsumerLink } from "./linkConsumer.js";
 
 /** Returns nothing, since whether the text matched a customer would reveal who is one. */
 async function answerReferralQuestion(scope) {
-  const customer = await linkConsumer(scope);
-  await recordReferralAnswer(scope, { customer, referrerText: scope.input.referrerText });
+  const { referrerText } = scope.input;
+  preloadReferrerText(scope, referrerText);
+  await recordReferralAnswer(scope, { customer: await linkConsumer(scope), referrerText });
 }
 
 async function saveDeal(scope) {
@@ -20,12 +26,11 @@ async function saveDeal(scope) {
 }
 
 async function requestRedemption(scope) {
-  const { id, code } = await issueRedemption(scope, {
-    contentId: scope.input.contentId,
-    customer: await linkConsumer(scope),
-    contacts: getContacts(scope.user),
-  });
-  return { redemptionId: id, code };
+  const claim = { contentId: scope.input.contentId, contacts: getContacts(scope.user) };
+  preloadRedemptionQueries(scope, { ...claim, customerId: await findLinkedCustomerId(scope) });
+  const [customer, code] = await Promise.all([linkConsumer(scope), createUnusedCode(scope)]);
+  const redemption = await issueRedemption(scope, { ...claim, customer, code });
+  return { redemptionId: redemption.id, code: redemption.code };
 }
 
 export const consumerHandlers = {
@@ -34,3 +39,5 @@ export const consumerHandlers = {
   saveDeal,
   requestRedemption,
 };
+
+export const consumerPreloaders = mapValues(consumerHandlers, () => preloadConsumerLink);

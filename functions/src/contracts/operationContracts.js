@@ -24,6 +24,7 @@ import { deletionContracts } from "./operations/deletion.js";
  * - `mode`: by default the handler runs in one transaction with the idempotency record. A "query"
  *   handler only reads. A "bulk" handler runs its own transactions, is safe to repeat and gets the
  *   long timeout. A "standalone" handler does the same within the default timeout.
+ * - `getMode(input)`: replaces `mode` where the input decides how much work there is.
  */
 export const operationContracts = {
   ...accountContracts,
@@ -44,3 +45,8 @@ export const operationContracts = {
   ...groupContracts,
   ...deletionContracts,
 };
+
+export function getOperationMode(operationName, input) {
+  const { mode, getMode } = operationContracts[operationName];
+  return getMode ? getMode(input) : mode;
+}

@@ -1,7 +1,7 @@
 import { cloneDeepWith } from "es-toolkit";
 import { z } from "zod";
 import { findAccessBlocker } from "../contracts/access.js";
-import { operationContracts } from "../contracts/operationContracts.js";
+import { getOperationMode, operationContracts } from "../contracts/operationContracts.js";
 import { operationHandlers } from "../operationHandlers.js";
 import { getUserReference } from "../users/userRecords.js";
 import { BUSINESS_NOT_FOUND_MESSAGE } from "./businessScope.js";
@@ -52,7 +52,7 @@ function convertDates(result) {
 async function runHandler(scope, { operationName, userId, idempotencyReference }) {
   const { input, transaction, now } = scope;
   const businessReference = input.businessId && getBusinessReference(scope, input.businessId);
-  if (transaction && businessReference) preloadInputRecords(scope);
+  if (transaction && businessReference) preloadInputRecords(scope, { operationName, userId });
   const { idempotencyRecord, ...documents } = await getNamedDocuments(scope, {
     idempotencyRecord: idempotencyReference,
     user: getUserReference(scope, userId),
@@ -78,7 +78,8 @@ async function runHandler(scope, { operationName, userId, idempotencyReference }
 /**
  * Authenticates, validates, checks access and subscription, applies the idempotency key and calls
  * the handler with the scope `{ services, now, input, user, business, membership }`. The scope also
- * has `transaction` and `idempotencyReference` in the default mode, and `idempotencyKey` and `clientAddress` otherwise.
+ * has `transaction` and `idempotencyReference` in the default mode, and `idempotencyKey` and
+ * `clientAddress` otherwise.
  */
 export async function executeOperation(services, { userId, data, clientAddress }) {
   if (!userId) throw createSignedOutRefusal();
@@ -86,7 +87,7 @@ export async function executeOperation(services, { userId, data, clientAddress }
   const contract = operationContracts[operationName];
   const input = parseInput(contract.schema, rawInput ?? {});
 
-  if (contract.mode) {
+  if (getOperationMode(operationName, input)) {
     const scope = { services, input, idempotencyKey, clientAddress, now: services.clock.getNow() };
     return runHandler(scope, { operationName, userId });
   }

@@ -1,3 +1,4 @@
+import { operationPreloaders } from "../operationHandlers.js";
 import { preloadRecord } from "./records.js";
 
 const COLLECTION_NAMES_BY_INPUT_FIELD = {
@@ -11,11 +12,12 @@ const COLLECTION_NAMES_BY_INPUT_FIELD = {
   reviewId: "reviews",
 };
 
-/** Adds the records that `scope.input` names, which its handler reads first, to the next round trip. */
-export function preloadInputRecords(scope) {
+/** Adds the records that a call names, which its handler reads first, to the next round trip. */
+export function preloadInputRecords(scope, { operationName, userId }) {
   const { input } = scope;
-  const businessScope = { ...scope, business: { id: input.businessId } };
+  const preloadScope = { ...scope, business: { id: input.businessId }, user: { id: userId } };
   for (const [fieldName, collectionName] of Object.entries(COLLECTION_NAMES_BY_INPUT_FIELD)) {
-    if (input[fieldName]) preloadRecord(businessScope, collectionName, input[fieldName]);
+    if (input[fieldName]) preloadRecord(preloadScope, collectionName, input[fieldName]);
   }
+  operationPreloaders[operationName]?.(preloadScope);
 }

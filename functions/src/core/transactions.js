@@ -1,4 +1,5 @@
 import DataLoader from "dataloader";
+import { noop } from "es-toolkit";
 import { setWith } from "es-toolkit/compat";
 import { FieldValue, GrpcStatus } from "firebase-admin/firestore";
 import { logger } from "firebase-functions";
@@ -9,11 +10,12 @@ const MAX_ATTEMPTS = 10;
 /**
  * A Firestore transaction that defers its writes until the callback returns, so domain functions
  * can read and write in any order. Reads never see the writes of the same transaction, so each
- * document is fetched once, and concurrent document reads share one round trip.
+ * document and each query is fetched once, and concurrent document reads share one round trip.
  */
 class DeferredTransaction {
   #transaction;
   #documentLoader;
+  #queryReads = [];
   #readPromises = [];
   #isClosed = false;
   #writes = [];
@@ -49,7 +51,11 @@ class DeferredTransaction {
   }
 
   get(query) {
-    return this.#read(() => this.#transaction.get(query));
+    const earlierRead = this.#queryReads.find((read) => read.query.isEqual(query));
+    if (earlierRead) return earlierRead.snapshotPromise;
+    const snapshotPromise = this.#read(() => this.#transaction.get(query));
+    this.#queryReads.push({ query, snapshotPromise });
+    return snapshotPromise;
   }
 
   getAll(...references) {
@@ -59,6 +65,11 @@ class DeferredTransaction {
   /** Adds `references` to the next round trip. The later read of each one reports any failure. */
   preload(...references) {
     this.#documentLoader.loadMany(references);
+  }
+
+  /** Starts `query` beside the running reads. A later `get` of an equal query reports any failure. */
+  preloadQuery(query) {
+    this.get(query).catch(noop);
   }
 
   isCreating(reference) {

@@ -1,13 +1,20 @@
 import { queryDocuments } from "../core/documents.js";
 import { createRecord, getCollection, isNewRecord, updateRecord } from "../core/records.js";
 
-export async function hasSavedDeal(scope, { contentId, customerId }) {
-  if (isNewRecord(scope, "customers", customerId)) return false;
-  const query = getCollection(scope, "dealSaves")
+function buildDealSaveQuery(scope, { contentId, customerId }) {
+  return getCollection(scope, "dealSaves")
     .where("contentId", "==", contentId)
     .where("customerId", "==", customerId)
     .limit(1);
-  return (await queryDocuments(scope, query)).length > 0;
+}
+
+export function preloadDealSave(scope, ids) {
+  scope.transaction.preloadQuery(buildDealSaveQuery(scope, ids));
+}
+
+export async function hasSavedDeal(scope, ids) {
+  if (isNewRecord(scope, "customers", ids.customerId)) return false;
+  return (await queryDocuments(scope, buildDealSaveQuery(scope, ids))).length > 0;
 }
 
 export function createDealSaveRecord(scope, deal, customer) {

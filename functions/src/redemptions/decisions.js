@@ -4,7 +4,7 @@ import { findRecord, requireRecord, updateRecord } from "../core/records.js";
 import { createRefusal } from "../core/refusals.js";
 import { resolveCustomer } from "../customers/customerRecords.js";
 import { requireRedeemableDeal } from "./dealAvailability.js";
-import { findHeldRedemption } from "./redemptionQueries.js";
+import { findHeldRedemption, preloadHeldRedemptions } from "./redemptionQueries.js";
 
 function formatDecisionTime({ business, now }, redemption) {
   return formatDateTime(redemption.decidedAt, business.timeZone, now);
@@ -51,6 +51,7 @@ export function markRedemptionConfirmed(scope, redemption, { deal, customer }) {
 export async function confirmRedemption(scope) {
   const redemption = await requireRecord(scope, "redemptions", scope.input.redemptionId);
   requirePendingStatus(scope, redemption);
+  preloadHeldRedemptions(scope, redemption);
   const [deal, customer] = await Promise.all([
     findRecord(scope, "content", redemption.contentId),
     resolveCustomer(scope, redemption.customerId),

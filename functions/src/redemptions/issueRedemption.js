@@ -1,14 +1,15 @@
 import { randomInt } from "node:crypto";
 import { union } from "es-toolkit";
 import { REDEMPTION_CODE_ALPHABET, REDEMPTION_CODE_LENGTH } from "../contracts/redemptionCodes.js";
-import { createRecord, findRecord, updateRecord } from "../core/records.js";
+import { createRecord, findRecord, isNewRecord, updateRecord } from "../core/records.js";
 import { createRefusal } from "../core/refusals.js";
 import { requireObtainableDeal } from "./dealAvailability.js";
-import { storeDealSave } from "./dealSaves.js";
+import { preloadDealSave, storeDealSave } from "./dealSaves.js";
 import {
   createContactKeys,
   findHeldRedemption,
   findNewestRedemptionByCode,
+  preloadHeldRedemptions,
 } from "./redemptionQueries.js";
 
 export function createRandomCode() {
@@ -40,18 +41,27 @@ export function createRedemptionRecord(scope, { deal, customer, contactKeys, cod
   });
 }
 
-/**
- * Saves the deal for `customer` and returns their pending redemption, creating it if they have
- * none. `contacts` are the normalized contacts that the person has proved.
- */
-export async function issueRedemption(scope, { contentId, customer, contacts }) {
+/** Starts the queries of `issueRedemption`. `customerId` is null for a customer not yet stored. */
+export function preloadRedemptionQueries(scope, { contentId, customerId, contacts }) {
   const contactKeys = createContactKeys(scope, contentId, contacts);
-  const holder = { contentId, customerId: customer.id, contactKeys };
-  const [deal, confirmedRedemption, pendingRedemption, code] = await Promise.all([
+  preloadHeldRedemptions(scope, { contentId, customerId, contactKeys });
+  if (customerId) preloadDealSave(scope, { contentId, customerId });
+}
+
+/**
+ * Saves the deal for `customer` and returns their pending redemption, creating it with `code`, a
+ * result of `createUnusedCode`, if they have none. `contacts` are the normalized contacts that the
+ * person has proved.
+ */
+export async function issueRedemption(scope, { contentId, customer, contacts, code }) {
+  const customerId = isNewRecord(scope, "customers", customer.id) ? null : customer.id;
+  preloadRedemptionQueries(scope, { contentId, customerId, contacts });
+  const contactKeys = createContactKeys(scope, contentId, contacts);
+  const holder = { contentId, customerId, contactKeys };
+  const [deal, confirmedRedemption, pendingRedemption] = await Promise.all([
     findRecord(scope, "content", contentId),
     findHeldRedemption(scope, "confirmed", holder),
     findHeldRedemption(scope, "pending", holder),
-    createUnusedCode(scope),
   ]);
   if (confirmedRedemption) {
     throw createRefusal(

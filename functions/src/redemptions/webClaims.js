@@ -6,7 +6,7 @@ import { getDocument } from "../core/documents.js";
 import { resolveCustomer } from "../customers/customerRecords.js";
 import { createCustomerForPerson, findMatchingCustomer } from "../customers/matchCustomers.js";
 import { getLinkReference } from "../pages/tokenLinks.js";
-import { issueRedemption } from "./issueRedemption.js";
+import { createUnusedCode, issueRedemption } from "./issueRedemption.js";
 import { createContactKeys, findHeldRedemption } from "./redemptionQueries.js";
 
 // A claim is `{ businessId, contentId, name, contact }`: what a visitor enters on a deal's page.
@@ -47,11 +47,15 @@ export async function completeClaim(services, claim, { code, submissionKey }) {
 
   async function storeClaim(transactionScope) {
     const scope = await loadBusinessScope(transactionScope, businessId);
-    const customer = await findOrCreateClaimant(scope, claim);
+    const [customer, redemptionCode] = await Promise.all([
+      findOrCreateClaimant(scope, claim),
+      createUnusedCode(scope),
+    ]);
     const { id, customerId } = await issueRedemption(scope, {
       contentId,
       customer,
       contacts: [contact],
+      code: redemptionCode,
     });
     scope.transaction.set(linkReference, { businessId, customerId, redemptionId: id });
   }

@@ -16,45 +16,50 @@ export function matchAnswers(scope, filters, referrerCustomerId) {
   });
 }
 
-/** Returns the key of the other answers that the operation also applies to, or null. */
-async function findSameTextKey(scope) {
+async function matchOneAnswer(scope) {
+  const { customerId, referrerCustomerId } = scope.input;
+  const [answer, referrer] = await Promise.all([
+    requireRecord(scope, "referralAnswers", customerId),
+    requireCustomer(scope, referrerCustomerId),
+  ]);
+  checkNotSelfReferral(customerId, referrer);
+  await creditAnswers(scope, [answer], referrer);
+  return 1;
+}
+
+function matchSameTextAnswers(scope, textKey) {
+  return matchAnswers(scope, { textKey }, scope.input.referrerCustomerId);
+}
+
+async function unmatchAnswers(scope, answers) {
+  await uncreditAnswers(scope, answers);
+  return answers.length;
+}
+
+async function unmatchOneAnswer(scope) {
+  const { customerId, referrerCustomerId } = scope.input;
+  const answer = await findRecord(scope, "referralAnswers", customerId);
+  return unmatchAnswers(scope, answer?.referrerCustomerId === referrerCustomerId ? [answer] : []);
+}
+
+function unmatchSameTextAnswers(scope, textKey) {
+  const { referrerCustomerId } = scope.input;
+  return processAnswerPages(scope, { textKey, referrerCustomerId }, unmatchAnswers);
+}
+
+/** With `includeSameText` the mode is "bulk", so `scope` has no transaction. */
+async function changeAnswers(scope, changeOneAnswer, changeSameTextAnswers) {
   const { customerId, includeSameText } = scope.input;
-  if (!includeSameText) return null;
-  return (await requireRecord(scope, "referralAnswers", customerId)).textKey;
+  if (!includeSameText) return changeOneAnswer(scope);
+  const { textKey } = await requireRecord(scope, "referralAnswers", customerId);
+  return textKey ? changeSameTextAnswers(scope, textKey) : runTransaction(scope, changeOneAnswer);
 }
 
 export async function matchReferralAnswer(scope) {
-  const { customerId, referrerCustomerId } = scope.input;
-  const textKey = await findSameTextKey(scope);
-  if (textKey) return { answerCount: await matchAnswers(scope, { textKey }, referrerCustomerId) };
-
-  return runTransaction(scope, async (answerScope) => {
-    const [answer, referrer] = await Promise.all([
-      requireRecord(answerScope, "referralAnswers", customerId),
-      requireCustomer(answerScope, referrerCustomerId),
-    ]);
-    checkNotSelfReferral(customerId, referrer);
-    await creditAnswers(answerScope, [answer], referrer);
-    return { answerCount: 1 };
-  });
+  return { answerCount: await changeAnswers(scope, matchOneAnswer, matchSameTextAnswers) };
 }
 
 /** Changes only answers that still name `referrerCustomerId`, so a repeated call changes nothing. */
 export async function unmatchReferralAnswer(scope) {
-  const { customerId, referrerCustomerId } = scope.input;
-  async function unmatchPage(pageScope, answers) {
-    await uncreditAnswers(pageScope, answers);
-    return answers.length;
-  }
-
-  const textKey = await findSameTextKey(scope);
-  if (textKey) {
-    const filters = { textKey, referrerCustomerId };
-    return { answerCount: await processAnswerPages(scope, filters, unmatchPage) };
-  }
-  return runTransaction(scope, async (answerScope) => {
-    const answer = await findRecord(answerScope, "referralAnswers", customerId);
-    const answers = answer?.referrerCustomerId === referrerCustomerId ? [answer] : [];
-    return { answerCount: await unmatchPage(answerScope, answers) };
-  });
+  return { answerCount: await changeAnswers(scope, unmatchOneAnswer, unmatchSameTextAnswers) };
 }

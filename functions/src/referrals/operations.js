@@ -1,4 +1,4 @@
-import { addReferralAnswer } from "./addReferralAnswer.js";
+import { addReferralAnswer, preloadAnswerRecords } from "./addReferralAnswer.js";
 import { addThankYouNote } from "./addThankYouNote.js";
 import { matchReferralAnswer, unmatchReferralAnswer } from "./matchReferralAnswer.js";
 
@@ -7,4 +7,10 @@ export const referralHandlers = {
   matchReferralAnswer,
   unmatchReferralAnswer,
   addThankYouNote,
+};
+
+export const referralPreloaders = {
+  addReferralAnswer: preloadAnswerRecords,
+  matchReferralAnswer: preloadAnswerRecords,
+  unmatchReferralAnswer: preloadAnswerRecords,
 };

@@ -1,6 +1,6 @@
 import { getMonthKey } from "../contracts/formatting.js";
 import { recordActivity } from "../core/activity.js";
-import { createRecord, findRecord, isNewRecord } from "../core/records.js";
+import { createRecord, findRecord, isNewRecord, preloadRecord } from "../core/records.js";
 import { createRefusal } from "../core/refusals.js";
 import {
   buildReferrerFields,
@@ -8,7 +8,7 @@ import {
   checkNotSelfReferral,
   getActivityDetails,
 } from "./answerFields.js";
-import { findOtherCustomers } from "./referrerLookup.js";
+import { buildLookupQuery, findOtherCustomers } from "./referrerLookup.js";
 import { updateTallies } from "./referrerTallies.js";
 
 export async function hasReferralAnswer(scope, customerId) {
@@ -20,6 +20,13 @@ async function findUniqueReferrer(scope, lookupKey, customer) {
   if (lookupKey === null) return null;
   const candidates = await findOtherCustomers(scope, lookupKey, customer.id);
   return candidates.length === 1 ? candidates[0] : null;
+}
+
+/** Starts the reads that `recordReferralAnswer` makes for `referrerText`, whoever the customer is. */
+export function preloadReferrerText(scope, referrerText) {
+  const { textKey, lookupKey } = buildTextFields(scope, referrerText);
+  preloadRecord(scope, "referrers", textKey);
+  if (lookupKey) scope.transaction.preloadQuery(buildLookupQuery(scope, lookupKey));
 }
 
 /** Stores an answer and adds it to Home's updates. The caller counts it with `updateTallies`. */

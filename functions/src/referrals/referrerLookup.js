@@ -15,11 +15,14 @@ function getLookupFieldName(lookupKey) {
   return lookupKey.startsWith("+") ? "phone" : "nameKey";
 }
 
-/** Returns at most two customers with `lookupKey` other than `excludedCustomerId`. */
-export async function findOtherCustomers(scope, lookupKey, excludedCustomerId) {
-  const query = getCollection(scope, "customers")
+export function buildLookupQuery(scope, lookupKey) {
+  return getCollection(scope, "customers")
     .where(getLookupFieldName(lookupKey), "==", lookupKey)
     .limit(3);
-  const customers = await queryDocuments(scope, query);
+}
+
+/** Returns at most two customers with `lookupKey` other than `excludedCustomerId`. */
+export async function findOtherCustomers(scope, lookupKey, excludedCustomerId) {
+  const customers = await queryDocuments(scope, buildLookupQuery(scope, lookupKey));
   return customers.filter(({ id }) => id !== excludedCustomerId).slice(0, 2);
 }

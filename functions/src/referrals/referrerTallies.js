@@ -1,4 +1,4 @@
-import { maxBy, sumBy } from "es-toolkit";
+import { compact, differenceBy, maxBy, sumBy } from "es-toolkit";
 import { queryDocuments } from "../core/documents.js";
 import {
   createRecord,
@@ -10,6 +10,8 @@ import {
 
 // A tally is a `referrers` record. It counts the answers whose `referrerKey` is its id, so that a
 // ranking is one ordered query.
+
+const getId = ({ id }) => id;
 
 /** Returns the fields that a tally copies from the referring customer. */
 function buildTallyIdentity(referrer) {
@@ -32,23 +34,22 @@ function countRecentAnswers(answers) {
   return sumBy(answers, ({ isRecent }) => Number(isRecent));
 }
 
-/** Returns the time of the newest answer that stays in `tally`, or null if none stays. */
-async function findRemainingAnswerTime(scope, tally, removedAnswers) {
-  if (tally.allTimeCount === removedAnswers.length) return null;
-  if (removedAnswers.every(({ answeredAt }) => answeredAt < tally.lastAnsweredAt)) {
-    return tally.lastAnsweredAt;
-  }
+/** Returns the newest answer with `referrerKey` that is not one of `leavingAnswers`, if any. */
+async function findNewestRemainingAnswer(scope, referrerKey, leavingAnswers) {
   const query = getCollection(scope, "referralAnswers")
-    .where("referrerKey", "==", tally.id)
+    .where("referrerKey", "==", referrerKey)
     .orderBy("answeredAt", "desc")
-    .limit(removedAnswers.length + 1);
-  const removedIds = new Set(removedAnswers.map(({ id }) => id));
-  const answers = await queryDocuments(scope, query);
-  return answers.find(({ id }) => !removedIds.has(id)).answeredAt;
+    .limit(leavingAnswers.length + 1);
+  return differenceBy(await queryDocuments(scope, query), leavingAnswers, getId)[0];
 }
 
 async function updateTally(scope, referrerKey, { removedAnswers, addedAnswers, referrer }) {
-  const storedTally = await findRecord(scope, "referrers", referrerKey);
+  const leavingAnswers = differenceBy(removedAnswers, addedAnswers, getId);
+  const hasLeavingAnswers = leavingAnswers.length > 0;
+  const [storedTally, remainingAnswer] = await Promise.all([
+    findRecord(scope, "referrers", referrerKey),
+    hasLeavingAnswers ? findNewestRemainingAnswer(scope, referrerKey, leavingAnswers) : null,
+  ]);
   const tally = storedTally ?? buildEmptyTally(addedAnswers[0], referrer);
   const allTimeCount = tally.allTimeCount + addedAnswers.length - removedAnswers.length;
   if (allTimeCount === 0) {
@@ -56,14 +57,14 @@ async function updateTally(scope, referrerKey, { removedAnswers, addedAnswers, r
     return;
   }
   const answerTimes = [
-    await findRemainingAnswerTime(scope, tally, removedAnswers),
+    hasLeavingAnswers ? remainingAnswer?.answeredAt : tally.lastAnsweredAt,
     ...addedAnswers.map(({ answeredAt }) => answeredAt),
   ];
   const counts = {
     allTimeCount,
     recentCount:
       tally.recentCount + countRecentAnswers(addedAnswers) - countRecentAnswers(removedAnswers),
-    lastAnsweredAt: maxBy(answerTimes, Number),
+    lastAnsweredAt: maxBy(compact(answerTimes), Number),
   };
   if (storedTally) updateRecord(scope, "referrers", tally, counts);
   else createRecord(scope, "referrers", { ...tally, ...counts });

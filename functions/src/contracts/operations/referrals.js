@@ -17,7 +17,7 @@ export const thankYouTextSchema = createRequiredTextSchema({
 
 const matchContract = {
   access: "requestReviews",
-  mode: "bulk",
+  getMode: ({ includeSameText }) => (includeSameText ? "bulk" : undefined),
   schema: createBusinessInputSchema({
     customerId: idSchema,
     referrerCustomerId: idSchema,
