@@ -9,9 +9,10 @@ export default function SuggestedCustomerPicker({ similarTo, ...pickerProps }) {
   const { businessId } = useAccount();
   const query = getCustomerSuggestionsQuery(businessId, listSuggestionKeys(similarTo));
   const { status, rows } = useList(query);
+  // A failed query offers Retry. Recent customers in its place would look like "no one is similar".
+  const isUnanswered = status === "loading" || status === "error";
   const mayHaveSuggestions =
-    query !== null &&
-    (status === "loading" || rows.some(({ id }) => id !== pickerProps.excludedId));
+    query !== null && (isUnanswered || rows.some(({ id }) => id !== pickerProps.excludedId));
   const suggestionProps = mayHaveSuggestions && { query, title: "Suggestions" };
   return <CustomerPicker {...pickerProps} {...suggestionProps} />;
 }
