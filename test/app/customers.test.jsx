@@ -177,6 +177,69 @@ test("saves an edited customer", async () => {
   expect(await findButton("Email ben@example.com")).toBeOnTheScreen();
 });
 
+describe("the edit form", () => {
+  async function renderEditForm() {
+    const fixture = await createFixture();
+    const params = { customerId: fixture.ben.id };
+    const { store } = await renderApp({ client: fixture.owner, route: "CustomerForm", params });
+    await screen.findByDisplayValue("(503) 555-0131");
+    const changePhone = (phone) =>
+      fixture.owner.updateCustomer({ ...params, name: "Ben Carter", phone });
+    const customerPath = `businesses/${fixture.businessId}/customers/${fixture.ben.id}`;
+    const waitForPhone = (phone) =>
+      waitFor(() => expect(store.getState().savedData.documents[customerPath].phone).toBe(phone));
+    return { changePhone, waitForPhone };
+  }
+
+  test("shows a teammate's change while it is unedited", async () => {
+    const { changePhone } = await renderEditForm();
+
+    await changePhone("503-555-0177");
+
+    expect(await screen.findByDisplayValue("(503) 555-0177")).toBeOnTheScreen();
+  });
+
+  test("keeps typed text when a teammate changes the customer", async () => {
+    const { changePhone, waitForPhone } = await renderEditForm();
+    await fillField("Name", "Benjamin Carter");
+
+    await changePhone("503-555-0177");
+
+    await waitForPhone("+15035550177");
+    expect(screen.getByLabelText("Name")).toHaveDisplayValue("Benjamin Carter");
+  });
+});
+
+test("says when a customer was last asked for a review", async () => {
+  const { owner, ben } = await createFixture();
+  await owner.sendReviewRequest({ customerId: ben.id, channel: "sms" });
+
+  await renderApp({ client: owner, route: "Customer", params: { customerId: ben.id } });
+
+  expect(await screen.findByText("Last asked for a review today")).toBeOnTheScreen();
+});
+
+test("starts a new customer from the searched phone number", async () => {
+  const { owner } = await createFixture();
+  await renderApp({ client: owner, route: "Customers" });
+  await fillField("Name, phone or email", "(503) 555-0177");
+
+  await pressButton("Add customer");
+
+  expect(await screen.findByLabelText(/^Mobile number/)).toHaveDisplayValue("(503) 555-0177");
+});
+
+test("disables Match and Record an answer while offline", async () => {
+  const { owner } = await createFixture("my neighbor ben");
+  const app = await renderApp({ client: owner, route: "Referrals" });
+  await findButton(/^Match/);
+
+  await app.setOnline(false);
+
+  expect(await findButton(/^Match/)).toBeDisabled();
+  expect(await findButton("Record an answer")).toBeDisabled();
+});
+
 test("opens the dialer from the phone number", async () => {
   const { owner, ben } = await createFixture();
   const app = await renderApp({ client: owner, route: "Customer", params: { customerId: ben.id } });

@@ -45,6 +45,17 @@ test("shows a pending invitation with its expiry", async () => {
   expect(screen.getByText(/^Expires \w{3} \d+/)).toBeOnTheScreen();
 });
 
+test("disables Request review and Show QR while offline", async () => {
+  const { owner } = await backend.createEmptyBusinessFixture();
+  const app = await renderApp({ client: owner });
+  await screen.findByText("Nothing yet");
+
+  await app.setOnline(false);
+
+  expect(screen.getByRole("button", { name: "Request review" })).toBeDisabled();
+  expect(screen.getByRole("button", { name: "Show QR" })).toBeDisabled();
+});
+
 test("shows a pro none of the cards that they cannot act on", async () => {
   const { owner, businessId, addMember, addReview } = await backend.createEmptyBusinessFixture();
   await addReview({ text: "Great work." });

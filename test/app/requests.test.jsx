@@ -1,6 +1,6 @@
 import { screen, userEvent, waitFor } from "@testing-library/react-native";
 import { backend } from "../support/app/backend";
-import { fillField } from "../support/app/interactions";
+import { fillField, pressButton, waitForRoute } from "../support/app/interactions";
 import { renderApp } from "../support/app/renderApp";
 import { addFailedRequest, findTimeZoneAtHour } from "../support/requests";
 
@@ -20,9 +20,9 @@ test("texts a recent customer in 3 taps from Home", async () => {
   const { owner, listRecords } = await createFixtureAtHour(12);
   await renderApp({ client: owner });
 
-  await pressControl("button", "Request review");
+  await pressButton("Request review");
   await pressControl("radio", /Alex Moreno/);
-  await pressControl("button", "Text");
+  await pressButton("Text");
 
   await screen.findByText("Text sent to Alex");
   expect(await listRecords("reviewRequests")).toMatchObject([
@@ -34,7 +34,7 @@ test("shows a QR code in 1 tap from Home, which follows the scan and the review"
   const { owner } = await backend.createEmptyBusinessFixture();
   const app = await renderApp({ client: owner });
 
-  await pressControl("button", "Show QR");
+  await pressButton("Show QR");
 
   const code = await screen.findByRole("img", { name: "QR code for the review page" });
   const url = code.find(({ props }) => typeof props.value === "string").props.value;
@@ -53,8 +53,8 @@ test("sends no text at 11 PM unless the user confirms", async () => {
   const fixture = await createFixtureAtHour(23);
   await renderAskPanel(fixture);
 
-  await pressControl("button", "Text");
-  await pressControl("button", "Not now");
+  await pressButton("Text");
+  await pressButton("Not now");
 
   expect(await screen.findByRole("button", { name: "Text" })).toBeEnabled();
   expect(await fixture.listRecords("reviewRequests")).toEqual([]);
@@ -64,23 +64,44 @@ test("explains the contacts permission, then starts a customer from the picked c
   const { owner } = await backend.createEmptyBusinessFixture();
   await renderApp({ client: owner, route: "RequestReview" });
 
-  await pressControl("button", "From contacts");
-  await pressControl("button", "Continue");
+  await pressButton("From contacts");
+  await pressButton("Continue");
 
   expect(await screen.findByLabelText("Name")).toHaveDisplayValue("Tessa Whitfield");
   expect(screen.getByLabelText("Mobile number")).toHaveDisplayValue("(503) 555-0188");
 });
 
-test("returns from a new customer's form to send buttons that no snackbar covers", async () => {
+test("returns from a new customer's form to the send buttons without a snackbar", async () => {
   const { owner } = await backend.createEmptyBusinessFixture();
   await renderApp({ client: owner, route: "RequestReview" });
 
-  await pressControl("button", "New customer");
+  await pressButton("New customer");
   await fillField("Name", "Ben Carter");
-  await pressControl("button", "Add customer");
+  await pressButton("Add customer");
 
   await screen.findByText("Ask Ben");
   expect(screen.queryByText("Customer added")).toBeNull();
+});
+
+test("starts a new customer from the searched name", async () => {
+  const { owner } = await backend.createEmptyBusinessFixture();
+  await renderApp({ client: owner, route: "RequestReview" });
+  await fillField("Name, phone or email", "tessa whitfield");
+
+  await pressButton("New customer");
+
+  expect(await screen.findByLabelText("Name")).toHaveDisplayValue("Tessa Whitfield");
+});
+
+test("disables every control that starts a write while offline", async () => {
+  const app = await renderAskPanel(await backend.createBusinessFixture());
+  await screen.findByText("Ask Alex");
+
+  await app.setOnline(false);
+
+  for (const name of ["From contacts", "New customer", "Ask several", "Edit message", "Text"]) {
+    expect(await screen.findByRole("button", { name })).toBeDisabled();
+  }
 });
 
 test("enables Text once a missing number is added from the panel", async () => {
@@ -88,9 +109,9 @@ test("enables Text once a missing number is added from the panel", async () => {
   const customer = await addCustomer({ name: "Omar Haddad", email: "omar@example.com" });
   await renderAskPanel({ owner, customer });
 
-  await pressControl("button", "Add mobile number");
+  await pressButton("Add mobile number");
   await fillField(/^Mobile number/, "503 555 0177");
-  await pressControl("button", "Save changes");
+  await pressButton("Save changes");
 
   await waitFor(() => expect(screen.getByRole("button", { name: "Text" })).toBeEnabled());
 });
@@ -100,11 +121,11 @@ test("offers manual entry when contacts access is denied", async () => {
   const app = await renderApp({ client: owner, route: "RequestReview" });
   app.services.contacts.setPermission("denied");
 
-  await pressControl("button", "From contacts");
+  await pressButton("From contacts");
   await screen.findByText("Contacts access is off");
-  await pressControl("button", "Type it instead");
+  await pressButton("Type it instead");
 
-  await waitFor(() => expect(app.getRouteName()).toBe("CustomerForm"));
+  await waitForRoute(app, "CustomerForm");
 });
 
 test("retries a failed request", async () => {
@@ -119,13 +140,25 @@ test("retries a failed request", async () => {
   expect(await backend.listInboxMessages(fixture.customer.email)).toHaveLength(1);
 });
 
+test("cancels a failed request", async () => {
+  const fixture = await backend.createBusinessFixture();
+  await addFailedRequest(backend, fixture);
+  await renderPendingRequests(fixture);
+  await screen.findByText("Email not delivered · today");
+
+  await pressButton("Cancel request to Alex Moreno");
+  await pressButton("Cancel request");
+
+  expect(await screen.findByText("No requests pending")).toBeOnTheScreen();
+});
+
 test("cancels a pending request after a confirmation", async () => {
   const fixture = await backend.createBusinessFixture();
   await fixture.owner.sendReviewRequest({ customerId: fixture.customer.id, channel: "sms" });
   await renderPendingRequests(fixture);
 
-  await pressControl("button", "Cancel request to Alex Moreno");
-  await pressControl("button", "Cancel request");
+  await pressButton("Cancel request to Alex Moreno");
+  await pressButton("Cancel request");
 
   expect(await screen.findByText("No requests pending")).toBeOnTheScreen();
 });
@@ -137,8 +170,8 @@ test("lists each outcome of a bulk text, which needs a confirmation at 6 AM", as
   await pressControl("checkbox", /Alex Moreno/);
   await pressControl("checkbox", /Omar Haddad/);
 
-  await pressControl("button", "Text them");
-  await pressControl("button", "Text anyway");
+  await pressButton("Text them");
+  await pressButton("Text anyway");
 
   expect(await screen.findByText("1 of 2 sent")).toBeOnTheScreen();
   expect(screen.getByText("No mobile number on file")).toBeOnTheScreen();
@@ -150,10 +183,10 @@ test("previews the request message while it is edited, and saves it", async () =
   await renderApp({ client: owner, route: "RequestMessage" });
 
   await userEvent.paste(await screen.findByLabelText("Message"), "Thanks,");
-  await pressControl("button", "Insert first name");
+  await pressButton("Insert first name");
 
   expect(await screen.findByText("Thanks, Alex Your review link")).toBeOnTheScreen();
-  await pressControl("button", "Save message");
+  await pressButton("Save message");
   await screen.findByText("Message saved");
   expect((await getBusiness()).requestMessage).toBe("Thanks, {first name}");
 });

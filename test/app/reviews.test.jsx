@@ -1,5 +1,6 @@
 import { screen, userEvent, waitFor } from "@testing-library/react-native";
 import { backend } from "../support/app/backend";
+import { pressButton } from "../support/app/interactions";
 import { renderApp, TABLET_WINDOW } from "../support/app/renderApp";
 
 // A Profiler around each real row records the review id of every commit inside that row.
@@ -18,7 +19,7 @@ jest.mock("../../src/screens/signed-in/Reviews/ReviewCard", () => {
 
 const REVIEW_TEXT = "Luis found the leak in ten minutes.";
 
-async function pressByRole(role, name) {
+async function pressControl(role, name) {
   await userEvent.press(await screen.findByRole(role, { name }));
 }
 
@@ -37,11 +38,11 @@ test("lists text that was hidden for a reason under Published, Hidden", async ()
   const { owner, getReview } = await createReviewFixture();
   await renderApp({ client: owner, route: "Reviews" });
 
-  await pressByRole("button", "Hide text");
-  await pressByRole("radio", "Has private details");
-  await pressByRole("button", "Hide text");
-  await pressByRole("tab", "Published, 1");
-  await pressByRole("tab", "Hidden");
+  await pressButton("Hide text");
+  await pressControl("radio", "Has private details");
+  await pressButton("Hide text");
+  await pressControl("tab", "Published, 1");
+  await pressControl("tab", "Hidden");
 
   expect(await screen.findByText(REVIEW_TEXT)).toBeOnTheScreen();
   expect(await getReview()).toMatchObject({ textStatus: "hidden", hideReason: "private_details" });
@@ -51,10 +52,10 @@ test("lists a review under Reported after a report with a reason", async () => {
   const { owner, getReview } = await createReviewFixture();
   await renderApp({ client: owner, route: "Reviews" });
 
-  await pressByRole("button", "Report");
-  await pressByRole("radio", "Spam or advertising");
-  await pressByRole("button", "Send report");
-  await pressByRole("tab", "Reported, 1");
+  await pressButton("Report");
+  await pressControl("radio", "Spam or advertising");
+  await pressButton("Send report");
+  await pressControl("tab", "Reported, 1");
 
   expect(await screen.findByText(REVIEW_TEXT)).toBeOnTheScreen();
   expect(await getReview()).toMatchObject({ reported: true, reportReason: "spam" });
@@ -89,7 +90,7 @@ test("shows the next review beside the list after an approval on a tablet", asyn
   await renderApp({ client: owner, route: "Reviews", window: TABLET_WINDOW });
   await screen.findByText(/Sam’s stars are already public/);
 
-  await pressByRole("button", "Approve text");
+  await pressButton("Approve text");
 
   expect(await screen.findByText(/Dana’s stars are already public/)).toBeOnTheScreen();
 });
@@ -120,7 +121,7 @@ test("posts a reply", async () => {
 
   await userEvent.press(await screen.findByText("Reply publicly"));
   await userEvent.paste(await screen.findByLabelText("Your reply"), "Thank you, Dana.");
-  await pressByRole("button", "Post reply");
+  await pressButton("Post reply");
 
   expect(await screen.findByRole("button", { name: "Edit reply" })).toBeOnTheScreen();
   expect((await fixture.getReview()).reply.text).toBe("Thank you, Dana.");
@@ -131,8 +132,8 @@ test("deletes a reply after confirmation", async () => {
   await fixture.owner.saveReviewReply({ reviewId: fixture.reviewId, text: "Thank you, Dana." });
   await renderDetail(fixture);
 
-  await pressByRole("button", "Delete");
-  await pressByRole("button", "Delete reply");
+  await pressButton("Delete");
+  await pressButton("Delete reply");
 
   expect(await screen.findByText("Reply publicly")).toBeOnTheScreen();
   expect((await fixture.getReview()).reply).toBeNull();
@@ -141,8 +142,8 @@ test("deletes a reply after confirmation", async () => {
 test("shares an approved review as an image that has the author's public name", async () => {
   const { services } = await renderDetail(await createReviewFixture({ isApproved: true }));
 
-  await pressByRole("button", "Share");
-  await pressByRole("button", "Share image");
+  await pressButton("Share");
+  await pressButton("Share image");
 
   await waitFor(() => expect(services.sharing.calls).toMatchObject([{ mimeType: "image/png" }]));
   expect(screen.getByText("Dana R.")).toBeOnTheScreen();
@@ -152,8 +153,8 @@ test("shares the widget's embed code", async () => {
   const { owner, businessId } = await backend.createEmptyBusinessFixture();
   const { services } = await renderApp({ client: owner, route: "Reviews" });
 
-  await pressByRole("button", "Share your reviews");
-  await pressByRole("button", "Share code");
+  await pressButton("Share your reviews");
+  await pressButton("Share code");
 
   const widgetUrl = `${services.config.pagesBaseUrl}/b/${businessId}/widget`;
   expect(services.sharing.calls).toEqual([

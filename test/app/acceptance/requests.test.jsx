@@ -2,10 +2,9 @@ import { screen, userEvent, waitFor } from "@testing-library/react-native";
 import { Platform } from "react-native";
 import { formatDate } from "sentby-functions/contracts/formatting.js";
 import { backend } from "../../support/app/backend";
+import { pressButton, waitForRoute } from "../../support/app/interactions";
 import { renderApp } from "../../support/app/renderApp";
 import { findTimeZoneAtHour } from "../../support/requests";
-
-const pressButton = async (name) => userEvent.press(await screen.findByRole("button", { name }));
 
 test("acceptance check 4: an email request to a new customer arrives and is pending", async () => {
   const { owner } = await backend.createEmptyBusinessFixture();
@@ -52,7 +51,7 @@ test("sends from the user's own phone, asking for the outcome only on Android", 
   await pressButton(/Text from my phone/);
   if (Platform.OS === "android") await pressButton("Yes, I sent it");
 
-  await waitFor(() => expect(app.getRouteName()).toBe("Home"));
+  await waitForRoute(app, "Home");
   expect(app.services.composers.calls).toEqual([
     {
       type: "text",

@@ -15,6 +15,7 @@ import Stack from "../../../components/primitives/Stack";
 import { useAccount } from "../../../store/hooks/useAccount";
 import { closeSwitcher } from "../../../store/overlaySlice";
 import { selectAccount } from "../../../store/sessionSlice";
+import { useOfflineProps } from "../useOfflineProps";
 import AccountRow from "./AccountRow";
 import InvitationCard from "./InvitationCard";
 import { useAccountList } from "./queries";
@@ -28,6 +29,7 @@ export default function AccountList() {
   const confirmDiscard = useConfirmDiscard();
   const { user, businessId: currentBusinessId, membership, business, isPersonal } = useAccount();
   const query = useAccountList();
+  const offlineProps = useOfflineProps();
   // Until the chosen business has loaded, no navigator is mounted.
   const canNavigate = !currentBusinessId || Boolean(business && membership);
 
@@ -75,9 +77,17 @@ export default function AccountList() {
         ))}
         {canNavigate ? (
           <ListRow
-            leading={<IconTile icon="add" size={AVATAR_SIZE} />}
+            leading={
+              <IconTile
+                icon="add"
+                tone={offlineProps.disabled ? "neutral" : "primary"}
+                size={AVATAR_SIZE}
+              />
+            }
             title="Create business"
-            titleTone="primary"
+            titleTone={offlineProps.disabled ? "secondary" : "primary"}
+            disabled={offlineProps.disabled}
+            accessibilityHint={offlineProps.hint}
             onPress={openCreateBusiness}
           />
         ) : null}
@@ -90,7 +100,7 @@ export default function AccountList() {
       icon="storefront-outline"
       title="Set up your business"
       message="It takes a minute. Then you can ask for reviews and see who sends you customers."
-      action={{ label: "Create business", onPress: openCreateBusiness }}
+      action={{ ...offlineProps, label: "Create business", onPress: openCreateBusiness }}
     />
   );
 

@@ -46,7 +46,12 @@ export default function ColumnAssignments({ columns, onAssign }) {
           subtitle={`For example: ${editedColumn.sample}`}
           onClose={() => setEditedColumn(null)}
         >
-          <RadioList options={FIELD_OPTIONS} value={editedColumn.field} onChange={assignField} />
+          <RadioList
+            label="Column contents"
+            options={FIELD_OPTIONS}
+            value={editedColumn.field}
+            onChange={assignField}
+          />
         </Sheet>
       ) : null}
     </Section>

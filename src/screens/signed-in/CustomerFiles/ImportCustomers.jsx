@@ -76,7 +76,8 @@ function ImportBody({ customerImport }) {
   const changeLink = (
     <Link
       label="Change"
-      disabled={previewOperation.isPending}
+      disabled={previewOperation.isPending || Boolean(pickRequest.blocker)}
+      hint={pickRequest.blocker?.message}
       onPress={() => pickRequest.execute()}
     />
   );

@@ -1,4 +1,3 @@
-import { formatContact, getContacts } from "sentby-functions/contracts/contacts.js";
 import { formatCount } from "sentby-functions/contracts/formatting.js";
 import ListCard from "../../../components/composites/ListCard";
 import ListRow from "../../../components/composites/ListRow";
@@ -8,6 +7,7 @@ import Avatar from "../../../components/primitives/Avatar";
 import Card from "../../../components/primitives/Card";
 import Notice from "../../../components/primitives/Notice";
 import { useAccount } from "../../../store/hooks/useAccount";
+import { formatAllContacts } from "../Customers/customerLabels";
 import RowProblems from "./RowProblems";
 
 export default function ImportPreview({ preview }) {
@@ -18,10 +18,6 @@ export default function ImportPreview({ preview }) {
     { label: duplicateCount === 1 ? "duplicate" : "duplicates", count: duplicateCount },
     { label: "left out", count: rejectedRows.length },
   ].map(({ label, count }) => ({ label, value: count.toLocaleString("en-US") }));
-  const formatContacts = (customer) =>
-    getContacts(customer)
-      .map((contact) => formatContact(contact, countryCode))
-      .join(" · ");
 
   return (
     <>
@@ -45,7 +41,7 @@ export default function ImportPreview({ preview }) {
                 key={customer.id}
                 leading={<Avatar name={customer.name} />}
                 title={customer.name}
-                subtitle={formatContacts(customer)}
+                subtitle={formatAllContacts(customer, countryCode)}
               />
             ))}
           </ListCard>

@@ -5,6 +5,7 @@ import ListRow from "../../../components/composites/ListRow";
 import Icon from "../../../components/primitives/Icon";
 import IconButton from "../../../components/primitives/IconButton";
 import { useAccount } from "../../../store/hooks/useAccount";
+import { useIsOnline } from "../../../store/hooks/useIsOnline";
 import { useOpenUrl } from "../../../utils/useOpenUrl";
 import { styles } from "./styles";
 
@@ -21,12 +22,13 @@ function ContactRow({ icon, ...rowProps }) {
 export default function ContactCard({ customer }) {
   const navigation = useNavigation();
   const openUrl = useOpenUrl();
+  const isOnline = useIsOnline();
   const { countryCode, hasPermission } = useAccount();
   const { phone, email } = customer;
   const phoneText = phone && formatPhone(phone, countryCode);
 
   if (!phone && !email) {
-    const canEdit = hasPermission("requestReviews");
+    const canEdit = isOnline && hasPermission("requestReviews");
     const editCustomer = () => navigation.push("CustomerForm", { customerId: customer.id });
     return (
       <ListCard>

@@ -7,12 +7,11 @@ import { getTallyPath } from "../Referrals/queries";
 import SentByCard from "../Referrals/SentByCard";
 import ContactCard from "./ContactCard";
 import CustomerHistory from "./CustomerHistory";
+import { MISSING_CUSTOMER_STATE } from "./customerLabels";
 import CustomerSummary from "./CustomerSummary";
 import ErasedCustomer from "./ErasedCustomer";
 import { getCustomerPath } from "./queries";
 import { useEraseCustomer } from "./useEraseCustomer";
-
-const MISSING_STATE = { icon: "person-outline", title: "This customer is no longer on file" };
 
 /** The customer page, for its own screen and for the pane beside a list. */
 export default function CustomerDetail({ customerId }) {
@@ -41,7 +40,7 @@ export default function CustomerDetail({ customerId }) {
   }
 
   return (
-    <QueryBoundary query={customerQuery} missing={MISSING_STATE}>
+    <QueryBoundary query={customerQuery} missing={MISSING_CUSTOMER_STATE}>
       {renderCustomer}
     </QueryBoundary>
   );

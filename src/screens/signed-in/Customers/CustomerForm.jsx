@@ -1,8 +1,8 @@
+import { useEffectEvent, useLayoutEffect } from "react";
 import { formatPhone } from "sentby-functions/contracts/contacts.js";
 import { customerContracts } from "sentby-functions/contracts/operations/customers.js";
 import Form from "../../../components/composites/Form";
 import FormSubmitButton from "../../../components/composites/FormSubmitButton";
-import FormTextField from "../../../components/composites/FormTextField";
 import QueryFallback from "../../../components/composites/QueryFallback";
 import Screen from "../../../components/composites/Screen";
 import Text from "../../../components/primitives/Text";
@@ -10,93 +10,30 @@ import { useAccount } from "../../../store/hooks/useAccount";
 import { useDocument } from "../../../store/hooks/useDocument";
 import { useOperationForm } from "../../../utils/useOperationForm";
 import ContactConflictSheet from "./ContactConflictSheet";
+import CustomerFields from "./CustomerFields";
+import { MISSING_CUSTOMER_STATE } from "./customerLabels";
 import { useSaveCustomer } from "./mutations";
 import { getCustomerPath } from "./queries";
 
-const EDIT_TITLE = "Edit customer";
+const ADD_TEXTS = { title: "New customer", submit: "Add customer", success: "Customer added" };
+const EDIT_TEXTS = { title: "Edit customer", submit: "Save changes", success: "Changes saved" };
 
-function CustomerFormScreen({ customer, initialValues, hideSuccessMessage, onSaved }) {
-  const operation = useSaveCustomer(customer);
-  const successMessage = customer ? "Changes saved" : "Customer added";
-  const form = useOperationForm({
-    operation,
-    schema: customerContracts.createCustomer.schema,
-    defaultValues: {
-      name: initialValues?.name ?? "",
-      phone: initialValues?.phone ?? "",
-      email: initialValues?.email ?? "",
-    },
-    toInput: (values) => (customer ? { ...values, customerId: customer.id } : values),
-    successMessage: hideSuccessMessage ? null : successMessage,
-    onSuccess: onSaved,
-  });
-
-  // Autofill is off because it would offer the user's own name and contacts.
-  return (
-    <Screen
-      title={customer ? EDIT_TITLE : "New customer"}
-      width="form"
-      backIcon="close"
-      footer={<FormSubmitButton form={form} label={customer ? "Save changes" : "Add customer"} />}
-    >
-      <Form form={form}>
-        <FormTextField
-          name="name"
-          label="Name"
-          kind="name"
-          icon="person-outline"
-          autoComplete="off"
-          autoFocus={!initialValues?.name}
-          next="phone"
-        />
-        <FormTextField
-          optional
-          name="phone"
-          label="Mobile number"
-          kind="phone"
-          icon="call-outline"
-          autoComplete="off"
-          next="email"
-        />
-        <FormTextField
-          optional
-          name="email"
-          label="Email"
-          kind="email"
-          icon="mail-outline"
-          autoComplete="off"
-        />
-      </Form>
-      <Text variant="caption" tone="secondary">
-        Only your team sees these details. Without a number or email, you can still ask for a review
-        with a QR code.
-      </Text>
-      {operation.conflict ? (
-        <ContactConflictSheet conflict={operation.conflict} isEditing={Boolean(customer)} />
-      ) : null}
-    </Screen>
-  );
+function toFormValues({ name, phone, email } = {}) {
+  return { name: name ?? "", phone: phone ?? "", email: email ?? "" };
 }
 
-function EditCustomer({ customerId, ...formProps }) {
-  const { businessId, countryCode } = useAccount();
-  const customerQuery = useDocument(getCustomerPath(businessId, customerId));
-  const customer = customerQuery.data;
-
-  if (!customer || customer.erased) {
-    return (
-      <Screen title={EDIT_TITLE} width="form" backIcon="close">
-        <QueryFallback
-          query={customerQuery}
-          empty={{ icon: "person-outline", title: "This customer is no longer on file" }}
-        />
-      </Screen>
-    );
-  }
-  const phone = customer.phone && formatPhone(customer.phone, countryCode);
-  return (
-    <CustomerFormScreen customer={customer} initialValues={{ ...customer, phone }} {...formProps} />
-  );
+/**
+ * Keeps `form` equal to the live `customer` until the user edits it. A save replaces every field,
+ * so a form that kept an outdated saved copy would undo a teammate's change.
+ */
+function useCustomerValues(form, customer) {
+  const { countryCode } = useAccount();
+  const loadValues = useEffectEvent(() => {
+    if (!customer || form.isDirty) return;
+    const phone = customer.phone && formatPhone(customer.phone, countryCode);
+    form.reset(toFormValues({ ...customer, phone }));
+  });
+  useLayoutEffect(() => loadValues(), [customer]);
 }
 
 /**
@@ -106,19 +43,53 @@ function EditCustomer({ customerId, ...formProps }) {
  */
 export default function CustomerForm({ navigation, route }) {
   const { customerId, initialValues, returnTo } = route.params ?? {};
+  const { businessId } = useAccount();
+  const isEditing = Boolean(customerId);
+  const texts = isEditing ? EDIT_TEXTS : ADD_TEXTS;
+  const customerQuery = useDocument(isEditing ? getCustomerPath(businessId, customerId) : null);
+  const customer = customerQuery.data?.erased ? null : customerQuery.data;
+  const hasForm = !isEditing || customer !== null;
 
   function closeForm(result) {
     const params = { customerId: customerId ?? result.customerId };
     if (returnTo) navigation.popTo(returnTo, params, { merge: true });
-    else if (customerId) navigation.goBack();
+    else if (isEditing) navigation.goBack();
     else navigation.replace("Customer", params);
   }
 
-  // The `returnTo` screen shows the saved customer, and a snackbar would cover its buttons.
-  const formProps = { hideSuccessMessage: Boolean(returnTo), onSaved: closeForm };
-  return customerId ? (
-    <EditCustomer customerId={customerId} {...formProps} />
-  ) : (
-    <CustomerFormScreen initialValues={initialValues} {...formProps} />
+  const operation = useSaveCustomer(customer);
+  const form = useOperationForm({
+    operation,
+    schema: customerContracts.createCustomer.schema,
+    defaultValues: toFormValues(initialValues),
+    toInput: (values) => (isEditing ? { ...values, customerId } : values),
+    // The `returnTo` screen shows the saved customer, so it needs no snackbar.
+    successMessage: returnTo ? null : texts.success,
+    onSuccess: closeForm,
+  });
+  useCustomerValues(form, customer);
+
+  return (
+    <Screen
+      title={texts.title}
+      width="form"
+      backIcon="close"
+      footer={hasForm && <FormSubmitButton form={form} label={texts.submit} />}
+    >
+      {hasForm ? (
+        <Form form={form}>
+          <CustomerFields autoFocus={!isEditing && !initialValues?.name} />
+          <Text variant="caption" tone="secondary">
+            Only your team sees these details. Without a number or email, you can still ask for a
+            review with a QR code.
+          </Text>
+        </Form>
+      ) : (
+        <QueryFallback query={customerQuery} empty={MISSING_CUSTOMER_STATE} />
+      )}
+      {operation.conflict ? (
+        <ContactConflictSheet conflict={operation.conflict} isEditing={isEditing} />
+      ) : null}
+    </Screen>
   );
 }

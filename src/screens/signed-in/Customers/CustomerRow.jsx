@@ -3,7 +3,7 @@ import Avatar from "../../../components/primitives/Avatar";
 import Badge from "../../../components/primitives/Badge";
 import CheckMark from "../../../components/primitives/CheckMark";
 import { useAccount } from "../../../store/hooks/useAccount";
-import { formatCustomerContact } from "./formatCustomerContact";
+import { formatCustomerContact } from "./customerLabels";
 
 /** With `chevron` the row opens the customer; otherwise it is a choice, checked when `selected`. */
 export default function CustomerRow({ row: customer, selected, chevron = false, onSelect }) {

@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import { formatMonth } from "sentby-functions/contracts/formatting.js";
+import { formatDay, formatMonth } from "sentby-functions/contracts/formatting.js";
 import { needsThanks } from "sentby-functions/contracts/referrals.js";
 import OperationButton from "../../../components/composites/OperationButton";
 import OperationNotice from "../../../components/composites/OperationNotice";
@@ -15,9 +15,13 @@ import { useAccount } from "../../../store/hooks/useAccount";
 import { useList } from "../../../store/hooks/useList";
 import { useOperation } from "../../../store/hooks/useOperation";
 import { useDisclosure } from "../../../utils/useDisclosure";
+import { useLayout } from "../../../utils/useLayout";
 import { getTopReferrersQuery } from "../Referrals/queries";
 import ThankYouSheet from "../Referrals/ThankYouSheet";
 import CustomerMenu from "./CustomerMenu";
+
+// A longer name would break inside its words at the title size.
+const MAX_TITLE_NAME_LENGTH = 24;
 
 function createStat(count, noun) {
   return { value: count.toLocaleString("en-US"), label: count === 1 ? noun : `${noun}s` };
@@ -57,13 +61,16 @@ export default function CustomerSummary({ customer, tally, erasure }) {
   const requestOperation = useOperation("sendReviewRequest");
   const noteOperation = useOperation("addThankYouNote");
   const noteSheet = useDisclosure();
+  const { timeZone } = useAccount();
+  const { isNarrow } = useLayout();
+  const nameVariant = customer.name.length > MAX_TITLE_NAME_LENGTH ? "section" : "title";
 
   return (
     <Card>
       <Row>
-        <Avatar name={customer.name} size={60} />
+        <Avatar name={customer.name} size={isNarrow ? 44 : 60} />
         <Stack fill gap="xs">
-          <Text variant="title" role="heading">
+          <Text variant={nameVariant} role="heading">
             {customer.name}
           </Text>
           <CustomerBadges customer={customer} tally={tally} />
@@ -91,6 +98,11 @@ export default function CustomerSummary({ customer, tally, erasure }) {
           onPress={noteSheet.open}
         />
       </ButtonRow>
+      {customer.lastRequestedAt ? (
+        <Text variant="caption" tone="secondary" align="center">
+          Last asked for a review {formatDay(customer.lastRequestedAt, timeZone)}
+        </Text>
+      ) : null}
       {noteSheet.isOpen ? (
         <ThankYouSheet
           customerId={customer.id}

@@ -1,5 +1,5 @@
 import { useState } from "react";
-import { formatContact, getContacts } from "sentby-functions/contracts/contacts.js";
+import { formatContact } from "sentby-functions/contracts/contacts.js";
 import { useConfirmedOperation } from "../../../components/composites/DialogHost/useConfirmedOperation";
 import OperationButton from "../../../components/composites/OperationButton";
 import OperationNotice from "../../../components/composites/OperationNotice";
@@ -12,6 +12,7 @@ import Stack from "../../../components/primitives/Stack";
 import Text from "../../../components/primitives/Text";
 import { useAccount } from "../../../store/hooks/useAccount";
 import { useDocument } from "../../../store/hooks/useDocument";
+import { formatAllContacts } from "./customerLabels";
 import { getCustomerPath } from "./queries";
 import SuggestedCustomerPicker from "./SuggestedCustomerPicker";
 
@@ -28,11 +29,11 @@ function MergeSheet({ records, onClose, onMerged }) {
   const operation = useConfirmedOperation("mergeCustomers");
   const [targetId, setTargetId] = useState(records[0].id);
   const [target, source] = records[0].id === targetId ? records : [records[1], records[0]];
-  const formatContacts = (contacts, separator) =>
-    contacts.map((contact) => formatContact(contact, countryCode)).join(separator);
 
   function mergeRecords() {
-    const droppedText = formatContacts(listDroppedContacts(source, target), " and ");
+    const droppedText = listDroppedContacts(source, target)
+      .map((contact) => formatContact(contact, countryCode))
+      .join(" and ");
     const dialog = {
       title: `Merge ${source.name} into ${target.name}?`,
       message: `${droppedText && `${droppedText} will be removed. `}This can’t be undone.`,
@@ -55,7 +56,7 @@ function MergeSheet({ records, onClose, onMerged }) {
   const options = records.map((record) => ({
     value: record.id,
     label: record.name,
-    description: formatContacts(getContacts(record), " · ") || "No phone or email",
+    description: formatAllContacts(record, countryCode),
   }));
 
   return (

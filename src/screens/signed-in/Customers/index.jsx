@@ -3,30 +3,26 @@ import { formatCount } from "sentby-functions/contracts/formatting.js";
 import ActionSheet from "../../../components/composites/ActionSheet";
 import Screen from "../../../components/composites/Screen";
 import { useAccount } from "../../../store/hooks/useAccount";
-import { useOperation } from "../../../store/hooks/useOperation";
 import { useSummary } from "../../../store/hooks/useSummary";
 import { useDisclosure } from "../../../utils/useDisclosure";
 import { useListSelection } from "../../../utils/useListSelection";
+import { useOfflineProps } from "../useOfflineProps";
 import CustomerListDetail from "./CustomerListDetail";
 import CustomerPicker from "./CustomerPicker";
 import { getCustomersByNameQuery } from "./queries";
+import { useNewCustomer } from "./useNewCustomer";
 
 export default function Customers({ navigation }) {
   const { businessId, isOwner, hasPermission } = useAccount();
   const { customerCount } = useSummary().data;
-  const { blocker } = useOperation("createCustomer");
+  const offlineProps = useOfflineProps();
+  const { newCustomerProps, setSearchText } = useNewCustomer();
   const { selectedId, select, isSplit } = useListSelection("Customer", "customerId");
   const selectCustomer = useCallback(({ id }) => select(id), [select]);
   const menu = useDisclosure();
   const canAdd = hasPermission("requestReviews");
 
-  const addAction = {
-    icon: "person-add-outline",
-    label: "Add customer",
-    disabled: Boolean(blocker),
-    hint: blocker?.message,
-    onPress: () => navigation.navigate("CustomerForm"),
-  };
+  const addAction = { ...newCustomerProps, icon: "person-add-outline", label: "Add customer" };
   const importAction = {
     icon: "cloud-upload-outline",
     label: "Import customers",
@@ -48,7 +44,12 @@ export default function Customers({ navigation }) {
       onPress: () => navigation.navigate("ExportData"),
     },
   ];
-  const menuAction = { icon: "ellipsis-horizontal", label: "More actions", onPress: menu.open };
+  const menuAction = {
+    ...offlineProps,
+    icon: "ellipsis-horizontal",
+    label: "More actions",
+    onPress: menu.open,
+  };
   // In a split layout, a floating button would cover the customer page.
   const headerActions = isSplit ? [addAction, menuAction] : [menuAction];
 
@@ -68,10 +69,12 @@ export default function Customers({ navigation }) {
           rowProps={{ chevron: true }}
           selectedId={selectedId}
           onSelect={selectCustomer}
+          onSearchTextChange={setSearchText}
           empty={
             canAdd && {
               message: "Add your first customer, or bring in the list you already have.",
               action: {
+                ...offlineProps,
                 label: importAction.label,
                 variant: "tonal",
                 onPress: importAction.onPress,

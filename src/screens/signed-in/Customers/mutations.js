@@ -23,7 +23,7 @@ function listNewContacts(input, customer, countryCode) {
 }
 
 /**
- * Returns the operation that saves the customer form; `customer` is undefined for a new one. If a
+ * Returns the operation that saves the customer form; `customer` is null for a new one. If a
  * contact is already on file, `execute` saves nothing and sets `conflict` instead:
  * `{ customers, saveSeparately(), chooseCustomer(customer), dismiss() }`.
  */

@@ -1,22 +1,21 @@
-import { useConfirm } from "../../../components/composites/DialogHost/useConfirm";
-import { useOperation } from "../../../store/hooks/useOperation";
+import { useConfirmedOperation } from "../../../components/composites/DialogHost/useConfirmedOperation";
+
+const OPTIONS = { successMessage: "Personal data erased" };
 
 /** The `eraseCustomer` operation with `erase()` and `confirmAndErase(customerName)`. */
 export function useEraseCustomer(customerId) {
-  const operation = useOperation("eraseCustomer");
-  const confirm = useConfirm();
-  const erase = () => operation.execute({ customerId }, { successMessage: "Personal data erased" });
+  const operation = useConfirmedOperation("eraseCustomer");
 
-  async function confirmAndErase(customerName) {
-    const isConfirmed = await confirm({
+  function confirmAndErase(customerName) {
+    const dialog = {
       title: `Erase ${customerName}’s data?`,
       message:
         "Their name, phone, email, review text, notes and links are deleted for good. Their stars stay in your average, and an opt-out stays in force.",
       confirmLabel: "Erase",
       destructive: true,
-    });
-    if (isConfirmed) await erase();
+    };
+    return operation.confirmAndExecute(dialog, { customerId }, OPTIONS);
   }
 
-  return { ...operation, erase, confirmAndErase };
+  return { ...operation, erase: () => operation.execute({ customerId }, OPTIONS), confirmAndErase };
 }

@@ -12,7 +12,7 @@ export default function HeadlineStats({ summary }) {
   const stats = [
     { value: average?.toFixed(1) ?? "–", label: formatCount(reviewCount, "review"), icon: "star" },
     {
-      value: referralCount,
+      value: referralCount.toLocaleString("en-US"),
       label: `${referralCount === 1 ? "referral" : "referrals"}, 90\u00A0days`,
     },
     { value: formatAnswerRate(requests), label: "requests answered" },

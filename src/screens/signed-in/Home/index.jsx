@@ -12,6 +12,7 @@ import { useList } from "../../../store/hooks/useList";
 import { useSummary } from "../../../store/hooks/useSummary";
 import { useLayout } from "../../../utils/useLayout";
 import { useRequestAction } from "../Requests/useRequestAction";
+import { useOfflineProps } from "../useOfflineProps";
 import ActivityRow from "./ActivityRow";
 import HeadlineStats from "./HeadlineStats";
 import NeedsYou from "./NeedsYou";
@@ -23,17 +24,19 @@ export default function Home({ navigation }) {
   const summary = useSummary();
   const activity = useList(getActivityQuery(businessId));
   const requestAction = useRequestAction();
+  const offlineProps = useOfflineProps();
 
   const tasks = (
     <>
       {requestAction ? (
         <ButtonRow>
           <Button
+            {...requestAction}
             label="Request review"
             icon={isNarrow ? null : "paper-plane-outline"}
-            onPress={requestAction.onPress}
           />
           <Button
+            {...offlineProps}
             variant="tonal"
             label="Show QR"
             icon={isNarrow ? null : "qr-code-outline"}

@@ -30,9 +30,10 @@ function useInvitationTask() {
   const countText = hasMore
     ? `${rows.length}+ invitations`
     : formatCount(rows.length, "invitation");
+  const expiryText = formatDay(rows.at(-1).expiresAt, timeZone);
   return {
     title: `${countText} pending`,
-    subtitle: `Expires ${formatDay(rows[rows.length - 1].expiresAt, timeZone)}`,
+    subtitle: `${rows.length === 1 ? "Expires" : "One expires"} ${expiryText}`,
     icon: "person-add-outline",
     tone: "primary",
     routeName: "Team",

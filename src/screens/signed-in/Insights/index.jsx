@@ -6,6 +6,7 @@ import StatRow from "../../../components/composites/StatRow";
 import { useAccount } from "../../../store/hooks/useAccount";
 import { useList } from "../../../store/hooks/useList";
 import { useSummary } from "../../../store/hooks/useSummary";
+import { useRequestAction } from "../Requests/useRequestAction";
 import InsightCharts from "./InsightCharts";
 import InsightsSkeleton from "./InsightsSkeleton";
 import { sumTotals } from "./monthlySeries";
@@ -23,15 +24,12 @@ function listAllTimeStats({ average, reviewCount, referralCount }) {
   ];
 }
 
-export default function Insights({ navigation }) {
+export default function Insights() {
   const account = useAccount();
   const [now] = useState(Date.now);
   const list = useList(getMonthlyTotalsQuery(account, now));
   const allTime = sumTotals([useSummary().data]);
-  const requestAction = {
-    label: "Request a review",
-    onPress: () => navigation.navigate("RequestReview"),
-  };
+  const requestAction = useRequestAction();
 
   return (
     <Screen
@@ -49,7 +47,7 @@ export default function Insights({ navigation }) {
               icon="stats-chart-outline"
               title="Nothing to chart yet"
               message="Reviews, requests and referrals from the last 12 months will show up here."
-              action={account.hasPermission("requestReviews") ? requestAction : undefined}
+              action={requestAction}
             />
           )
         }

@@ -4,6 +4,7 @@ import Avatar from "../../../components/primitives/Avatar";
 import Strong from "../../../components/primitives/Strong";
 import Text from "../../../components/primitives/Text";
 import { useAccount } from "../../../store/hooks/useAccount";
+import { formatReferrer } from "./formatReferrer";
 import MatchLink from "./MatchLink";
 
 export default function AnswerRow({ row: answer, selected, onSelect }) {
@@ -11,7 +12,7 @@ export default function AnswerRow({ row: answer, selected, onSelect }) {
   const isMatched = answer.referrerCustomerId !== null;
   const canMatch = !isMatched && hasPermission("requestReviews");
   const dayText = formatDay(answer.answeredAt, timeZone);
-  const referrerLabel = answer.referrerName ?? `“${answer.referrerText}”`;
+  const referrerLabel = formatReferrer(answer);
 
   return (
     <ListRow

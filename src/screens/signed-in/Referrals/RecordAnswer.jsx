@@ -1,5 +1,6 @@
 import { useState } from "react";
 import { getFirstName } from "sentby-functions/contracts/names.js";
+import { truncateText } from "sentby-functions/contracts/text.js";
 import OperationButton from "../../../components/composites/OperationButton";
 import OperationNotice from "../../../components/composites/OperationNotice";
 import Screen from "../../../components/composites/Screen";
@@ -11,19 +12,21 @@ import { useDocument } from "../../../store/hooks/useDocument";
 import { useOperation } from "../../../store/hooks/useOperation";
 import CustomerPicker from "../Customers/CustomerPicker";
 import { getCustomerPath } from "../Customers/queries";
+import { useNewCustomer } from "../Customers/useNewCustomer";
+import { formatReferrer } from "./formatReferrer";
 import { getAnswerPath } from "./queries";
 
 const SCREEN_PROPS = { title: "Record an answer", backIcon: "close", width: "form", scroll: false };
+const MAX_BUTTON_TEXT_LENGTH = 40;
 
 function ChooseCustomer({ navigation }) {
-  const addAction = {
-    label: "New customer",
-    onPress: () => navigation.navigate("CustomerForm", { returnTo: "RecordAnswer" }),
-  };
+  const { newCustomerProps, setSearchText } = useNewCustomer("RecordAnswer");
+  const addAction = { ...newCustomerProps, label: "New customer", icon: "add" };
   return (
     <Screen {...SCREEN_PROPS}>
       <CustomerPicker
-        intro={<Section title="Who did you ask?" action={{ ...addAction, icon: "add" }} />}
+        intro={<Section title="Who did you ask?" action={addAction} />}
+        onSearchTextChange={setSearchText}
         rowProps={{ chevron: true }}
         onSelect={({ id }) => navigation.setParams({ customerId: id })}
       />
@@ -58,12 +61,11 @@ function ChooseReferrer({ navigation, customerId }) {
   }
 
   if (storedAnswer && !operation.isPending && !isSaved) {
-    const referrerLabel = storedAnswer.referrerName ?? `“${storedAnswer.referrerText}”`;
     return (
       <Screen {...SCREEN_PROPS} scroll>
         <Notice
           title={`${firstName} has answered`}
-          message={`Sent by ${referrerLabel}. Each customer answers once.`}
+          message={`Sent by ${formatReferrer(storedAnswer)}. Each customer answers once.`}
           action={{
             label: "Choose another customer",
             onPress: () => navigation.setParams({ customerId: undefined }),
@@ -73,13 +75,14 @@ function ChooseReferrer({ navigation, customerId }) {
     );
   }
 
+  const answerText = truncateText(referrer?.name ?? typedText, MAX_BUTTON_TEXT_LENGTH);
   const footer = (referrer || typedText !== "") && (
     <Stack gap="sm">
       <OperationNotice operation={operation} />
       <OperationButton
         operation={operation}
         variant={referrer ? "primary" : "tonal"}
-        label={referrer ? `Save: sent by ${referrer.name}` : `Save “${typedText}” as the answer`}
+        label={referrer ? `Save: sent by ${answerText}` : `Save “${answerText}” as the answer`}
         onPress={saveAnswer}
       />
     </Stack>

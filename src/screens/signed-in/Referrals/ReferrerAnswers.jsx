@@ -6,6 +6,7 @@ import Button from "../../../components/primitives/Button";
 import { useAccount } from "../../../store/hooks/useAccount";
 import { useDocument } from "../../../store/hooks/useDocument";
 import { useList } from "../../../store/hooks/useList";
+import { useOfflineProps } from "../useOfflineProps";
 import { getReferrerAnswersQuery, getTallyPath } from "./queries";
 import ReferredCustomerRow from "./ReferredCustomerRow";
 
@@ -15,6 +16,7 @@ export default function ReferrerAnswers({ navigation, route }) {
   const { businessId, hasPermission } = useAccount();
   const { data: tally } = useDocument(getTallyPath(businessId, referrerKey));
   const answers = useList(getReferrerAnswersQuery(businessId, referrerKey));
+  const offlineProps = useOfflineProps();
   const [newestAnswer] = answers.rows;
   const isTypedText = tally?.referrerCustomerId === null;
   const canMatch = isTypedText && newestAnswer && hasPermission("requestReviews");
@@ -33,6 +35,7 @@ export default function ReferrerAnswers({ navigation, route }) {
   );
   const matchButton = canMatch && (
     <Button
+      {...offlineProps}
       variant="tonal"
       icon="link-outline"
       label="Match to a customer"

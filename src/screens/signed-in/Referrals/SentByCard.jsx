@@ -9,16 +9,19 @@ import Card from "../../../components/primitives/Card";
 import IconTile from "../../../components/primitives/IconTile";
 import { useAccount } from "../../../store/hooks/useAccount";
 import { useDocument } from "../../../store/hooks/useDocument";
+import { useIsOnline } from "../../../store/hooks/useIsOnline";
+import { formatReferrer } from "./formatReferrer";
 import MatchActions from "./MatchActions";
 import MatchLink from "./MatchLink";
 import { getAnswerPath } from "./queries";
 
 function UnansweredRow({ customer, status, canEdit }) {
   const navigation = useNavigation();
+  const isOnline = useIsOnline();
   const isKnown = status === "ready";
-  const canRecord = isKnown && canEdit;
+  const canRecord = isKnown && canEdit && isOnline;
   const recordAnswer = () => navigation.push("RecordAnswer", { customerId: customer.id });
-  const knownSubtitle = canEdit ? "If they told you, record it" : "No answer yet";
+  const knownSubtitle = canRecord ? "If they told you, record it" : "No answer yet";
   return (
     <ListRow
       leading={<IconTile icon="people-outline" tone="neutral" />}
@@ -34,13 +37,14 @@ function AnsweredRow({ answer, canEdit, unmatchOperation }) {
   const navigation = useNavigation();
   const { timeZone } = useAccount();
   const { referrerCustomerId, referrerName, referrerText } = answer;
+  const title = `Sent by ${formatReferrer(answer)}`;
   const dayText = formatDay(answer.answeredAt, timeZone);
 
   if (!referrerCustomerId) {
     return (
       <ListRow
         leading={<IconTile icon="chatbubble-ellipses-outline" tone="neutral" />}
-        title={`Sent by “${referrerText}”`}
+        title={title}
         subtitle={`Answered ${dayText}`}
         action={canEdit ? <MatchLink answer={answer} /> : null}
       />
@@ -50,7 +54,7 @@ function AnsweredRow({ answer, canEdit, unmatchOperation }) {
   return (
     <ListRow
       leading={<IconTile icon="people-outline" tone="success" />}
-      title={`Sent by ${referrerName}`}
+      title={title}
       subtitle={`Answered${quote} ${dayText}`}
       chevron={!canEdit}
       action={canEdit ? <MatchActions answer={answer} operation={unmatchOperation} /> : null}

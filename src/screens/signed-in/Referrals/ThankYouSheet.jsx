@@ -20,12 +20,8 @@ import { useDocument } from "../../../store/hooks/useDocument";
 import { useOperation } from "../../../store/hooks/useOperation";
 import { useOperationForm } from "../../../utils/useOperationForm";
 import { getCustomerPath } from "../Customers/queries";
+import { CHANNEL_ICONS } from "../Requests/requestLabels";
 import { useSendThankYouNote } from "./mutations";
-
-const SEND_BUTTONS = [
-  { channel: "sms", label: "Text it", icon: "chatbubble-outline" },
-  { channel: "email", label: "Email it", icon: "mail-outline" },
-];
 
 /** The draft names no referred customer, since erasing that person would not reach the note. */
 function buildDraft({ customer, hasReferrals, business, user }) {
@@ -33,9 +29,11 @@ function buildDraft({ customer, hasReferrals, business, user }) {
   return `Hi ${getFirstName(customer.name)}, thank you for ${gerund} ${business.name}. It means a lot to us! – ${getFirstName(user.displayName)}`;
 }
 
-function listSendButtons(customer) {
+function listSendChannels(customer) {
   if (customer.optedOut) return [];
-  return SEND_BUTTONS.filter(({ channel }) => customer[MESSAGE_CHANNELS[channel].contactType]);
+  return Object.keys(MESSAGE_CHANNELS).filter(
+    (channel) => customer[MESSAGE_CHANNELS[channel].contactType],
+  );
 }
 
 function ThankYouForm({ customer, hasReferrals, onClose }) {
@@ -51,8 +49,8 @@ function ThankYouForm({ customer, hasReferrals, onClose }) {
     onSuccess: onClose,
   });
   const { sendNote, composer } = useSendThankYouNote(form, customer);
-  const sendButtons = listSendButtons(customer);
-  const canSend = sendButtons.length > 0;
+  const sendChannels = listSendChannels(customer);
+  const canSend = sendChannels.length > 0;
 
   const footer = (
     <Stack gap="sm">
@@ -60,14 +58,15 @@ function ThankYouForm({ customer, hasReferrals, onClose }) {
       <OperationNotice operation={composer} />
       {canSend ? (
         <ButtonRow equal>
-          {sendButtons.map(({ channel, ...buttonProps }, index) => (
+          {sendChannels.map((channel, index) => (
             <Button
               key={channel}
               variant={index === 0 ? "primary" : "tonal"}
+              icon={CHANNEL_ICONS[channel]}
+              label={`${MESSAGE_CHANNELS[channel].label} it`}
               disabled={composer.isPending || operation.isPending || Boolean(operation.blocker)}
               hint={operation.blocker?.message}
               onPress={() => sendNote(channel)}
-              {...buttonProps}
             />
           ))}
         </ButtonRow>

@@ -14,6 +14,7 @@ import Stack from "../../../components/primitives/Stack";
 import { useAccount } from "../../../store/hooks/useAccount";
 import { useList } from "../../../store/hooks/useList";
 import { useSummary } from "../../../store/hooks/useSummary";
+import { useOfflineProps } from "../useOfflineProps";
 import PeriodControl from "./PeriodControl";
 import { getTopReferrersQuery, PERIODS, TOP_REFERRER_COUNT } from "./queries";
 import ReferrerRow from "./ReferrerRow";
@@ -24,6 +25,7 @@ function ReferrerChart({ tallies, periodName, selectedId, onSelect }) {
   const navigation = useNavigation();
   const { hasPermission } = useAccount();
   const { data: summary } = useSummary();
+  const offlineProps = useOfflineProps();
   const [thankedCustomerId, setThankedCustomerId] = useState(null);
   const { countField, totalField } = PERIODS[periodName];
   const topTallies = tallies.slice(0, TOP_REFERRER_COUNT);
@@ -52,6 +54,7 @@ function ReferrerChart({ tallies, periodName, selectedId, onSelect }) {
         <ButtonRow style={styles.chartFooter}>
           {unthankedTally ? (
             <Button
+              {...offlineProps}
               variant="tonal"
               icon="heart-outline"
               label={`Thank ${getFirstName(unthankedTally.referrerName)}`}

@@ -7,6 +7,7 @@ import { useAccount } from "../../../store/hooks/useAccount";
 import { useList } from "../../../store/hooks/useList";
 import CustomerListDetail from "../Customers/CustomerListDetail";
 import { useRequestAction } from "../Requests/useRequestAction";
+import { useOfflineProps } from "../useOfflineProps";
 import AnswerRow from "./AnswerRow";
 import { getAnswersQuery, getTopReferrersQuery } from "./queries";
 import TopReferrers from "./TopReferrers";
@@ -21,8 +22,10 @@ export default function Referrals({ navigation }) {
   const topCustomerTally = ranking.rows.find(({ referrerCustomerId }) => referrerCustomerId);
   const selectedId = selection.selectedId ?? topCustomerTally?.id;
   const requestAction = useRequestAction();
+  const offlineProps = useOfflineProps();
   const canRecord = hasPermission("requestReviews");
   const recordAction = {
+    ...offlineProps,
     label: "Record an answer",
     onPress: () => navigation.navigate("RecordAnswer"),
   };

@@ -12,7 +12,8 @@ import Stack from "../../../components/primitives/Stack";
 import Text from "../../../components/primitives/Text";
 import { useAccount } from "../../../store/hooks/useAccount";
 import { useLayout } from "../../../utils/useLayout";
-import MessageBubble, { PANEL_LINE_COUNT } from "./MessageBubble";
+import { useOfflineProps } from "../useOfflineProps";
+import MessageBubble from "./MessageBubble";
 import { useSendRequest } from "./mutations";
 import OwnPhoneLink from "./OwnPhoneLink";
 import { CHANNEL_ICONS, getMessageBlockers } from "./requestLabels";
@@ -27,6 +28,7 @@ export default function AskPanel({ customer }) {
     onSent: () => navigation.isFocused() && navigation.goBack(),
   });
   const { isNarrow } = useLayout();
+  const offlineProps = useOfflineProps();
   const customerId = customer.id;
   const isSending = activeChannel !== null;
   // A send starts the cooldown before it finishes, which must not show as a reason not to send.
@@ -42,6 +44,7 @@ export default function AskPanel({ customer }) {
   ).map((channel) => MESSAGE_CHANNELS[channel].contactLabel);
   const getVariant = (channel) => (channel === (openChannels[0] ?? "qr") ? "primary" : "tonal");
   const editAction = {
+    ...offlineProps,
     label: "Edit message",
     onPress: () => navigation.navigate("RequestMessage"),
   };
@@ -56,7 +59,7 @@ export default function AskPanel({ customer }) {
         <Notice tone="warning" icon="time-outline" message={customerBlocker.message} />
       ) : null}
       {openChannels.length > 0 && !blocker ? (
-        <MessageBubble numberOfLines={PANEL_LINE_COUNT} business={business} customer={customer} />
+        <MessageBubble isInPanel business={business} customer={customer} />
       ) : null}
       {missingLabels.length > 0 ? (
         <Row wrap justify="space-between">
@@ -64,6 +67,7 @@ export default function AskPanel({ customer }) {
             No {missingLabels.join(" or ")} on file.
           </Text>
           <Link
+            {...offlineProps}
             label="Add one"
             aria-label={`Add ${missingLabels.join(" or ")}`}
             onPress={() =>

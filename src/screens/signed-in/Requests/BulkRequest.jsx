@@ -11,7 +11,7 @@ import { useAccount } from "../../../store/hooks/useAccount";
 import CustomerPicker from "../Customers/CustomerPicker";
 import BulkResults from "./BulkResults";
 import BulkSendButton from "./BulkSendButton";
-import MessageBubble, { PANEL_LINE_COUNT } from "./MessageBubble";
+import MessageBubble from "./MessageBubble";
 import RecipientRow from "./RecipientRow";
 import { useBulkSend } from "./useBulkSend";
 
@@ -41,7 +41,7 @@ export default function BulkRequest() {
         title={`${customers.length} selected`}
         action={operation.isPending ? null : { label: "Clear", onPress: () => setCustomers([]) }}
       />
-      <MessageBubble numberOfLines={PANEL_LINE_COUNT} business={business} customer={customers[0]} />
+      <MessageBubble isInPanel business={business} customer={customers[0]} />
       {isFull ? (
         <Notice message={`You can ask up to ${MAX_BULK_CUSTOMER_COUNT} customers at once.`} />
       ) : null}

@@ -1,3 +1,4 @@
+import { useState } from "react";
 import OperationButton from "../../../components/composites/OperationButton";
 import OperationNotice from "../../../components/composites/OperationNotice";
 import ButtonRow from "../../../components/primitives/ButtonRow";
@@ -7,9 +8,18 @@ import { useOperation } from "../../../store/hooks/useOperation";
 /** Asks about a request that was opened in a phone's composer and never reported as sent. */
 export default function ConfirmSendAction({ request }) {
   const operation = useOperation("reportOwnPhoneSend");
+  const [lastAnswer, setLastAnswer] = useState(null);
 
-  function reportSend(wasSent, successMessage) {
-    operation.execute({ requestId: request.id, wasSent }, { successMessage });
+  function getAnswerProps(wasSent, successMessage) {
+    return {
+      operation,
+      loading: operation.isPending && lastAnswer === wasSent,
+      disabled: operation.isPending,
+      onPress() {
+        setLastAnswer(wasSent);
+        operation.execute({ requestId: request.id, wasSent }, { successMessage });
+      },
+    };
   }
 
   return (
@@ -17,19 +27,17 @@ export default function ConfirmSendAction({ request }) {
       <Text variant="caption" tone="secondary">
         Did you send this one from your own phone?
       </Text>
-      <OperationNotice hideOffline operation={operation} />
+      {operation.error ? <OperationNotice operation={operation} /> : null}
       <ButtonRow>
         <OperationButton
-          operation={operation}
           variant="tonal"
           label="Yes, I sent it"
-          onPress={() => reportSend(true, "Marked as sent")}
+          {...getAnswerProps(true, "Marked as sent")}
         />
         <OperationButton
-          operation={operation}
           variant="text"
           label="No"
-          onPress={() => reportSend(false, "Request discarded")}
+          {...getAnswerProps(false, "Request discarded")}
         />
       </ButtonRow>
     </>

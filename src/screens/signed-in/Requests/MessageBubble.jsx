@@ -2,18 +2,24 @@ import { View } from "react-native";
 import { renderRequestMessage } from "sentby-functions/contracts/requestMessage.js";
 import Strong from "../../../components/primitives/Strong";
 import Text from "../../../components/primitives/Text";
+import { useLayout } from "../../../utils/useLayout";
 import { useThemedStyles } from "../../../utils/useThemedStyles";
 import { createStyles } from "./styles";
 
+const MIN_TALL_WINDOW_HEIGHT = 660;
+
 /** In a panel, a longer message would push the send buttons off the screen. */
-export const PANEL_LINE_COUNT = 4;
+function getPanelLineCount(windowHeight) {
+  return windowHeight >= MIN_TALL_WINDOW_HEIGHT ? 4 : 2;
+}
 
 /** The request message as `customer` will read it. */
-export default function MessageBubble({ business, customer, numberOfLines }) {
+export default function MessageBubble({ business, customer, isInPanel = false }) {
   const styles = useThemedStyles(createStyles);
+  const { height } = useLayout();
   return (
     <View style={styles.bubble}>
-      <Text numberOfLines={numberOfLines}>
+      <Text numberOfLines={isInPanel ? getPanelLineCount(height) : undefined}>
         {renderRequestMessage({ business, customer })}{" "}
         <Strong tone="primary">Your&nbsp;review&nbsp;link</Strong>
       </Text>

@@ -5,6 +5,7 @@ import ListRow from "../../../components/composites/ListRow";
 import OperationNotice from "../../../components/composites/OperationNotice";
 import Avatar from "../../../components/primitives/Avatar";
 import Badge from "../../../components/primitives/Badge";
+import Button from "../../../components/primitives/Button";
 import Card from "../../../components/primitives/Card";
 import IconTile from "../../../components/primitives/IconTile";
 import Link from "../../../components/primitives/Link";
@@ -48,6 +49,32 @@ export default function PendingRequestRow({ row: request }) {
     );
   }
 
+  function renderActions() {
+    const cancelProps = {
+      label: cancelOperation.isPending ? "Canceling…" : "Cancel",
+      "aria-label": `Cancel request to ${recipientName}`,
+      disabled: cancelOperation.isPending || Boolean(cancelOperation.blocker),
+      hint: cancelOperation.blocker?.message,
+      onPress: cancelRequest,
+    };
+    if (status === "failed") {
+      return (
+        <RetryRequestAction request={request}>
+          <Button variant="text" {...cancelProps} />
+        </RetryRequestAction>
+      );
+    }
+    if (isAwaitingConfirmation(request)) return <ConfirmSendAction request={request} />;
+    return (
+      <Row wrap justify="space-between">
+        <Text variant="caption" tone="secondary">
+          Link expires {formatDay(request.expiresAt, timeZone)}
+        </Text>
+        <Link {...cancelProps} />
+      </Row>
+    );
+  }
+
   return (
     <Card gap="sm">
       <ListRow
@@ -60,25 +87,7 @@ export default function PendingRequestRow({ row: request }) {
         trailing={<Badge {...getRequestBadge(request)} />}
         onPress={customerId ? () => navigation.navigate("Customer", { customerId }) : undefined}
       />
-      {status === "failed" ? <RetryRequestAction request={request} /> : null}
-      {isAwaitingConfirmation(request) ? (
-        <ConfirmSendAction request={request} />
-      ) : (
-        <Row wrap justify="space-between">
-          <Text variant="caption" tone="secondary">
-            {status === "failed"
-              ? "Not delivered"
-              : `Link expires ${formatDay(request.expiresAt, timeZone)}`}
-          </Text>
-          <Link
-            label={cancelOperation.isPending ? "Canceling…" : "Cancel"}
-            aria-label={`Cancel request to ${recipientName}`}
-            disabled={cancelOperation.isPending || Boolean(cancelOperation.blocker)}
-            hint={cancelOperation.blocker?.message}
-            onPress={cancelRequest}
-          />
-        </Row>
-      )}
+      {renderActions()}
       {cancelOperation.error ? <OperationNotice operation={cancelOperation} /> : null}
     </Card>
   );

@@ -6,6 +6,8 @@ import Button from "../../../components/primitives/Button";
 import ButtonRow from "../../../components/primitives/ButtonRow";
 import { useLayout } from "../../../utils/useLayout";
 import CustomerPicker from "../Customers/CustomerPicker";
+import { useNewCustomer } from "../Customers/useNewCustomer";
+import { useOfflineProps } from "../useOfflineProps";
 import AskPanel from "./AskPanel";
 import RecipientRow from "./RecipientRow";
 import { useCustomer } from "./useCustomer";
@@ -15,6 +17,8 @@ export default function RequestReview({ navigation, route }) {
   const customerId = route.params?.customerId;
   const customer = useCustomer(customerId);
   const { isNarrow } = useLayout();
+  const offlineProps = useOfflineProps();
+  const { openForm, setSearchText, newCustomerProps } = useNewCustomer(route.name);
 
   const selectCustomer = useCallback(
     ({ id }) => {
@@ -24,29 +28,27 @@ export default function RequestReview({ navigation, route }) {
     [navigation],
   );
 
-  // The panel sits above the keyboard, where it would cover the matches.
-  function clearSelection() {
+  function changeSearchText(text) {
+    setSearchText(text);
+    // The panel sits above the keyboard, where it would cover the matches.
     if (customerId) navigation.setParams({ customerId: undefined });
-  }
-
-  function openCustomerForm(initialValues) {
-    navigation.navigate("CustomerForm", { initialValues, returnTo: route.name });
   }
 
   const actions = (
     <ButtonRow equal>
       <ContactPickerButton
+        {...offlineProps}
         icon={isNarrow ? null : "book-outline"}
         onPick={({ name, phones, emails }) =>
-          openCustomerForm({ name, phone: phones[0], email: emails[0] })
+          openForm({ name, phone: phones[0], email: emails[0] })
         }
-        onEnterManually={() => openCustomerForm()}
+        onEnterManually={newCustomerProps.onPress}
       />
       <Button
         variant="tonal"
         icon={isNarrow ? null : "add"}
         label="New customer"
-        onPress={() => openCustomerForm()}
+        {...newCustomerProps}
       />
     </ButtonRow>
   );
@@ -62,14 +64,19 @@ export default function RequestReview({ navigation, route }) {
     >
       <CustomerPicker
         actions={actions}
-        titleAction={{ label: "Ask several", onPress: () => navigation.navigate("BulkRequest") }}
+        titleAction={{
+          ...offlineProps,
+          label: "Ask several",
+          onPress: () => navigation.navigate("BulkRequest"),
+        }}
         rowComponent={RecipientRow}
         selectedId={customerId}
         onSelect={selectCustomer}
-        onSearchTextChange={clearSelection}
+        onSearchTextChange={changeSearchText}
         empty={{
           message: "Add the person you just worked for, or let them scan a code.",
           action: {
+            ...offlineProps,
             label: "Show QR",
             icon: "qr-code-outline",
             onPress: () => navigation.replace("QrRequest"),

@@ -3,8 +3,9 @@ import { getFirstName } from "sentby-functions/contracts/names.js";
 import {
   findMessageBlocker,
   formatCooldownEnd,
+  MESSAGE_CHANNELS,
 } from "sentby-functions/contracts/reviewRequests.js";
-import { formatCustomerContact } from "../Customers/formatCustomerContact";
+import { formatCustomerContact } from "../Customers/customerLabels";
 
 const CHANNEL_VERBS = { sms: "Texted", email: "Emailed", qr: "Shown" };
 
@@ -32,9 +33,10 @@ function preventLineBreaks(text) {
   return text.replaceAll(" ", "\u00A0");
 }
 
-/** "Texted by Luis · yesterday" */
-export function describeRequest({ channel, sentAt, sentByName }, timeZone) {
+/** "Texted by Luis · yesterday", or "Text not delivered · yesterday" */
+export function describeRequest({ channel, status, sentAt, sentByName }, timeZone) {
   const dayText = preventLineBreaks(formatDay(sentAt, timeZone));
+  if (status === "failed") return `${MESSAGE_CHANNELS[channel].label} not delivered · ${dayText}`;
   return `${CHANNEL_VERBS[channel]} by ${getFirstName(sentByName)} · ${dayText}`;
 }
 

@@ -3,7 +3,7 @@ import Card from "../../../components/primitives/Card";
 import Text from "../../../components/primitives/Text";
 import { useAccount } from "../../../store/hooks/useAccount";
 import { useDocument } from "../../../store/hooks/useDocument";
-import ModerationBlockerNotice from "./ModerationBlockerNotice";
+import BlockerNotice from "./BlockerNotice";
 import { getReviewPath } from "./queries";
 import ReplySection from "./ReplySection";
 import ReportNotice from "./ReportNotice";
@@ -36,7 +36,7 @@ export default function ReviewDetailBody({ reviewId }) {
               {describeVisibility(review)}
             </Text>
             <ReportNotice review={review} />
-            <ModerationBlockerNotice />
+            <BlockerNotice operationName="approveReviewText" />
             <ReviewActions review={review} />
           </Card>
           <ReplySection review={review} />

@@ -6,6 +6,7 @@ import IconTile from "../../../components/primitives/IconTile";
 import { useAccount } from "../../../store/hooks/useAccount";
 import { useDocument } from "../../../store/hooks/useDocument";
 import { getRecordPath } from "../../../store/queries";
+import { formatReferrer } from "../Referrals/formatReferrer";
 
 const CHANNEL_LABELS = { sms: "By text", email: "By email", qr: "By QR code" };
 
@@ -43,7 +44,7 @@ export default function ReviewOrigin({ review }) {
       {answer ? (
         <ListRow
           leading={<IconTile icon="people-outline" tone="success" />}
-          title={`Sent by ${referrerId ? answer.referrerName : `“${answer.referrerText}”`}`}
+          title={`Sent by ${formatReferrer(answer)}`}
           subtitle={tally && `${formatCount(tally.allTimeCount, "referral")} so far`}
           chevron={Boolean(referrerId)}
           onPress={referrerId ? () => openCustomer(referrerId) : undefined}

@@ -1,11 +1,13 @@
 import { useRef } from "react";
 import { View } from "react-native";
+import { ThemeProvider } from "react-native-paper";
 import OperationButton from "../../../components/composites/OperationButton";
 import OperationNotice from "../../../components/composites/OperationNotice";
 import Sheet from "../../../components/composites/Sheet";
 import { useServices } from "../../../services/ServicesContext";
 import { useAccount } from "../../../store/hooks/useAccount";
 import { useDeviceAction } from "../../../store/hooks/useDeviceAction";
+import { lightTheme } from "../../../utils/theme";
 import ReviewImage from "./ReviewImage";
 import { styles } from "./styles";
 
@@ -42,7 +44,10 @@ export default function ShareImageSheet({ review, onClose }) {
     >
       {/* The rounded frame is outside the captured view, so the image has no empty corners. */}
       <View style={styles.imageFrame}>
-        <ReviewImage ref={imageRef} review={review} business={business} />
+        {/* The picture is for other people, so it does not follow this phone's dark mode. */}
+        <ThemeProvider theme={lightTheme}>
+          <ReviewImage ref={imageRef} review={review} business={business} />
+        </ThemeProvider>
       </View>
     </Sheet>
   );

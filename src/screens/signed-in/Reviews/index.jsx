@@ -10,9 +10,9 @@ import { useList } from "../../../store/hooks/useList";
 import { useSummary } from "../../../store/hooks/useSummary";
 import { useDisclosure } from "../../../utils/useDisclosure";
 import { useListSelection } from "../../../utils/useListSelection";
-import PendingRequestList from "../Requests/PendingRequestList";
+import PendingRequestRow from "../Requests/PendingRequestRow";
 import { useRequestAction } from "../Requests/useRequestAction";
-import ModerationBlockerNotice from "./ModerationBlockerNotice";
+import BlockerNotice from "./BlockerNotice";
 import ReviewCard from "./ReviewCard";
 import ReviewDetailBody from "./ReviewDetailBody";
 import ShareReviewsSheet from "./ShareReviewsSheet";
@@ -33,9 +33,11 @@ export default function Reviews({ navigation, route }) {
   const { selectedId, select, isSplit } = useListSelection("ReviewDetail", "reviewId");
   const requestAction = useRequestAction();
   const shareSheet = useDisclosure();
+  const isRequestsTab = tab === "requests";
+  const reviews = isRequestsTab ? [] : list.rows;
 
   // When the selected review leaves the list, as after an approval, the first one replaces it.
-  const visibleId = (list.rows.find(({ id }) => id === selectedId) ?? list.rows[0])?.id ?? null;
+  const visibleId = (reviews.find(({ id }) => id === selectedId) ?? reviews[0])?.id ?? null;
   useEffect(() => {
     if (isSplit) select(visibleId);
   }, [isSplit, select, visibleId]);
@@ -63,7 +65,12 @@ export default function Reviews({ navigation, route }) {
           onChange={setPublishedFilter}
         />
       ) : null}
-      {tab === "awaiting" && !isSplit && list.rows.length > 0 ? <ModerationBlockerNotice /> : null}
+      {tab === "awaiting" && !isSplit && reviews.length > 0 ? (
+        <BlockerNotice operationName="approveReviewText" />
+      ) : null}
+      {isRequestsTab && list.rows.length > 0 ? (
+        <BlockerNotice operationName="cancelReviewRequest" />
+      ) : null}
     </>
   );
 
@@ -78,20 +85,16 @@ export default function Reviews({ navigation, route }) {
     >
       <ListDetail
         detail={visibleId && <ReviewDetailBody key={visibleId} reviewId={visibleId} />}
-        prompt={tab === "requests" ? requestsPrompt : REVIEW_PROMPT}
+        prompt={isRequestsTab ? requestsPrompt : REVIEW_PROMPT}
       >
-        {tab === "requests" ? (
-          <PendingRequestList header={header} />
-        ) : (
-          <PagedList
-            list={list}
-            header={header}
-            rowComponent={ReviewCard}
-            rowProps={{ onSelect: select, isBesideDetail: isSplit }}
-            selectedId={isSplit ? visibleId : null}
-            empty={getEmptyState(tab, publishedFilter, requestAction)}
-          />
-        )}
+        <PagedList
+          list={list}
+          header={header}
+          rowComponent={isRequestsTab ? PendingRequestRow : ReviewCard}
+          rowProps={{ onSelect: select, isBesideDetail: isSplit }}
+          selectedId={isSplit ? visibleId : null}
+          empty={getEmptyState(tab, publishedFilter, requestAction)}
+        />
       </ListDetail>
       <ShareReviewsSheet visible={shareSheet.isOpen} onClose={shareSheet.close} />
     </Screen>

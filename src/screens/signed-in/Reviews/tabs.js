@@ -1,3 +1,4 @@
+import { getPendingRequestsQuery } from "../Requests/queries";
 import {
   getAwaitingReviewsQuery,
   getPublishedReviewsQuery,
@@ -22,20 +23,19 @@ export function getTabOptions(summary) {
   ];
 }
 
-/** Returns null for the "requests" tab, which has its own list. */
 export function getTabQuery(businessId, tab, publishedFilter) {
   switch (tab) {
-    case "awaiting":
-      return getAwaitingReviewsQuery(businessId);
     case "published":
       return getPublishedReviewsQuery(
         businessId,
         publishedFilter === "all" ? null : publishedFilter,
       );
+    case "requests":
+      return getPendingRequestsQuery(businessId);
     case "reported":
       return getReportedReviewsQuery(businessId);
     default:
-      return null;
+      return getAwaitingReviewsQuery(businessId);
   }
 }
 
@@ -46,6 +46,14 @@ export function getEmptyState(tab, publishedFilter, requestAction) {
       tone: "success",
       title: "Nothing to approve",
       message: "When a customer writes something, it waits here for you.",
+      action: requestAction,
+    };
+  }
+  if (tab === "requests") {
+    return {
+      icon: "paper-plane-outline",
+      title: "No requests pending",
+      message: "Requests wait here until the customer answers.",
       action: requestAction,
     };
   }

@@ -11,7 +11,7 @@ export default function PlanCard({ statusDetails: { label, tone, message } }) {
   return (
     <Card>
       <Stack gap="xs">
-        <Row wrap justify="space-between">
+        <Row wrap gap="xs" justify="space-between">
           <Text variant="section" role="heading">
             Sentby for business
           </Text>

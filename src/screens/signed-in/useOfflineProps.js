@@ -1,0 +1,11 @@
+import { useIsOnline } from "../../store/hooks/useIsOnline";
+import { OFFLINE_BLOCKER } from "../../store/requestErrors";
+
+/**
+ * Returns the `disabled` and `hint` props of a control that opens a screen for a write. An inactive
+ * subscription leaves it enabled, since that screen links to the subscription.
+ */
+export function useOfflineProps() {
+  const isOnline = useIsOnline();
+  return { disabled: !isOnline, hint: isOnline ? undefined : OFFLINE_BLOCKER.message };
+}
