@@ -1,5 +1,5 @@
 import DataLoader from "dataloader";
-import { noop } from "es-toolkit";
+import { memoize, noop } from "es-toolkit";
 import { setWith } from "es-toolkit/compat";
 import { FieldValue, GrpcStatus } from "firebase-admin/firestore";
 import { logger } from "firebase-functions";
@@ -14,7 +14,7 @@ const MAX_ATTEMPTS = 10;
  */
 class DeferredTransaction {
   #transaction;
-  #documentLoader;
+  #loadDocument;
   #queryReads = [];
   #readPromises = [];
   #isClosed = false;
@@ -25,12 +25,12 @@ class DeferredTransaction {
 
   constructor(transaction) {
     this.#transaction = transaction;
-    this.#documentLoader = new DataLoader(
-      (references) => this.#read(() => transaction.getAll(...references)),
-      {
-        cacheKeyFn: ({ path }) => path,
-      },
-    );
+    const readDocuments = (references) => this.#read(() => transaction.getAll(...references));
+    // DataLoader's own cache would delay a document that is already here until the next batch.
+    const loader = new DataLoader(readDocuments, { cache: false });
+    this.#loadDocument = memoize((reference) => loader.load(reference), {
+      getCacheKey: ({ path }) => path,
+    });
   }
 
   #read(startRead) {
@@ -59,12 +59,12 @@ class DeferredTransaction {
   }
 
   getAll(...references) {
-    return Promise.all(references.map((reference) => this.#documentLoader.load(reference)));
+    return Promise.all(references.map((reference) => this.#loadDocument(reference)));
   }
 
   /** Adds `references` to the next round trip. The later read of each one reports any failure. */
   preload(...references) {
-    this.#documentLoader.loadMany(references);
+    this.getAll(...references).catch(noop);
   }
 
   /** Starts `query` beside the running reads. A later `get` of an equal query reports any failure. */
