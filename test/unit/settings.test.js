@@ -18,6 +18,12 @@ describe("parseSettings", () => {
     expect(parseSettings(ENVIRONMENT).pagesBaseUrl).toBe("https://sentby.example.com");
   });
 
+  test("names the missing token of a configured SMS gateway", () => {
+    const environment = { ...ENVIRONMENT, SMS_GATEWAY_URL: "https://sms.example.com" };
+
+    expect(() => parseSettings(environment)).toThrow("SMS_GATEWAY_TOKEN");
+  });
+
   test("configures no SMS gateway for an empty address", () => {
     expect(parseSettings({ ...ENVIRONMENT, SMS_GATEWAY_URL: "" }).smsGateway).toBeNull();
   });
