@@ -1,7 +1,6 @@
 import { isActiveMember } from "../contracts/access.js";
 import { createRefusal } from "../core/refusals.js";
-import { getContactStateReference } from "../customers/contactStates.js";
-import { loadContactStates } from "../requests/cooldowns.js";
+import { getContactStateReference, loadContactStates } from "../customers/contactStates.js";
 import { createReview } from "../reviews/createReview.js";
 import { linkConsumer } from "./linkConsumer.js";
 

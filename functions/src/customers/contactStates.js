@@ -1,5 +1,6 @@
 import { getContacts } from "../contracts/contacts.js";
 import { createKeyedHash } from "../core/crypto.js";
+import { getDocuments } from "../core/documents.js";
 import { getCollection } from "../core/records.js";
 
 // A contact state, `{ optedOut?, cooldownEndsAt?, hasUnrequestedReview? }`, follows a phone number
@@ -14,6 +15,18 @@ export function getContactStateReference(scope, contact) {
 export function preloadContactStates(scope, person) {
   const references = getContacts(person).map((contact) => getContactStateReference(scope, contact));
   scope.transaction.preload(...references);
+}
+
+/** Returns `{ id, contact, optedOut?, cooldownEndsAt? }` for each contact of `person`. */
+export async function loadContactStates(scope, person) {
+  const contacts = getContacts(person);
+  const references = contacts.map((contact) => getContactStateReference(scope, contact));
+  const states = await getDocuments(scope, references);
+  return contacts.map((contact, index) => ({
+    ...states[index],
+    id: references[index].id,
+    contact,
+  }));
 }
 
 export function optOutContacts(scope, contacts) {

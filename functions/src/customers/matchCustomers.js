@@ -3,7 +3,7 @@ import { getContacts, getContactType } from "../contracts/contacts.js";
 import { foldText } from "../contracts/text.js";
 import { queryDocuments } from "../core/documents.js";
 import { getCollection } from "../core/records.js";
-import { loadContactStates } from "../requests/cooldowns.js";
+import { loadContactStates } from "./contactStates.js";
 import { createCustomerRecord } from "./customerRecords.js";
 
 // A `person` is `{ name, phone?, email? }` with at least one normalized contact. A contact alone

@@ -1,5 +1,5 @@
 import { parseEmail, parsePhone } from "../core/input.js";
-import { loadContactStates } from "../requests/cooldowns.js";
+import { loadContactStates } from "./contactStates.js";
 
 /** Returns the input's name and normalized contacts, and whether one of those has opted out. */
 export async function parseCustomerDetails(scope) {

@@ -59,6 +59,11 @@ function buildVerificationPage(locals, claim) {
 export function createDealRouter(services) {
   const router = createRouter();
 
+  function sendCode(request, claim) {
+    const clientAddress = getClientAddress(request, services.settings.pagesProxyCount);
+    return sendClaimCode(services, claim, clientAddress);
+  }
+
   async function loadDeal({ params }, response, next) {
     const scope = await loadBusinessScope({ services }, params.businessId);
     const deal = await findRecord(scope, "content", params.contentId);
@@ -76,11 +81,7 @@ export function createDealRouter(services) {
   router.post(DEAL_PATH, setTokenPageHeaders, loadDeal, async (request, response) => {
     try {
       const claim = parseClaim(response.locals, request.body);
-      await sendClaimCode(
-        services,
-        claim,
-        getClientAddress(request, services.settings.pagesProxyCount),
-      );
+      await sendCode(request, claim);
       renderPage(response, "dealVerification", buildVerificationPage(response.locals, claim));
     } catch (error) {
       renderRefusedForm(response, "dealForm", buildDealPage(response.locals), error);
@@ -91,11 +92,7 @@ export function createDealRouter(services) {
     const claim = parseClaim(response.locals, request.body);
     const page = buildVerificationPage(response.locals, claim);
     try {
-      await sendClaimCode(
-        services,
-        claim,
-        getClientAddress(request, services.settings.pagesProxyCount),
-      );
+      await sendCode(request, claim);
       renderPage(response, "dealVerification", { ...page, isResent: true });
     } catch (error) {
       renderRefusedForm(response, "dealVerification", page, error);

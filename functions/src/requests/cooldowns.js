@@ -1,25 +1,11 @@
-import { getContacts } from "../contracts/contacts.js";
 import { COOLDOWN_DAYS } from "../contracts/reviewRequests.js";
 import { getDocuments } from "../core/documents.js";
 import { getCollection, updateRecord } from "../core/records.js";
 import { addDuration } from "../core/time.js";
-import { getContactStateReference } from "../customers/contactStates.js";
 
 // A request starts a cooldown on its customer and on each of the customer's contacts, so that a
 // duplicate record cannot be asked on the other channel. The request's `reservation` lists them:
 // `{ cooldownEndsAt, contactStateIds, messagedContactStateId }`.
-
-/** Returns `{ id, contact, optedOut?, cooldownEndsAt? }` for each contact of `customer`. */
-export async function loadContactStates(scope, customer) {
-  const contacts = getContacts(customer);
-  const references = contacts.map((contact) => getContactStateReference(scope, contact));
-  const states = await getDocuments(scope, references);
-  return contacts.map((contact, index) => ({
-    ...states[index],
-    id: references[index].id,
-    contact,
-  }));
-}
 
 /** Returns `customer` with the opt-out and cooldown that apply to a message to `contact`. */
 export function applyContactStates(customer, contactStates, contact) {

@@ -1,6 +1,7 @@
 import { MESSAGE_CHANNELS } from "../contracts/reviewRequests.js";
+import { loadContactStates } from "../customers/contactStates.js";
 import { resolveCustomer } from "../customers/customerRecords.js";
-import { loadContactStates, reserveCooldown } from "./cooldowns.js";
+import { reserveCooldown } from "./cooldowns.js";
 import { incrementDailyMessageCount } from "./dailyCap.js";
 
 /**
