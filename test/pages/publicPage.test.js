@@ -84,7 +84,9 @@ test("draws an average of 4.5 as four and a half stars", async () => {
 
   const page = await openPage(backend.getPageUrl(`/b/${businessId}`));
 
-  const stars = page.getByRole("img", { name: "4.5 out of 5 stars" });
+  const image = page.getByRole("img", { name: "4.5 out of 5 stars" });
+  const symbolId = (await image.locator("use").getAttribute("href")).slice(1);
+  const stars = page.locator(`[id="${symbolId}"]`);
   expect(await stars.locator(":scope > use:not(.empty)").count()).toBe(4);
   expect(await stars.locator("svg").getAttribute("width")).toBe("12");
 });

@@ -1,26 +1,22 @@
-import { getOpenStatus, listDayRows } from "../contracts/openingHours.js";
+import { listDayRows } from "../contracts/openingHours.js";
+import { truncateText } from "../contracts/text.js";
 import { formatWebUrl } from "../contracts/webLinks.js";
+
+const MAX_WEBSITE_TEXT_LENGTH = 60;
 
 function loadAbout({ business }) {
   const { description, website, address } = business;
   if (!description && !website && !address) return null;
-  return { description, website, websiteText: website && formatWebUrl(website), address };
+  const websiteText = website && truncateText(formatWebUrl(website), MAX_WEBSITE_TEXT_LENGTH);
+  return { description, website, websiteText, address };
 }
 
-export const openStatusSection = {
-  slot: "headline",
-  templateName: "partials/openStatus",
-  load: ({ business, now }) => getOpenStatus(business, now),
-};
-
 export const aboutSection = {
-  slot: "beforeReviews",
   templateName: "partials/aboutSection",
   load: loadAbout,
 };
 
 export const hoursSection = {
-  slot: "afterReviews",
   templateName: "partials/hoursSection",
   load: ({ business, now }) => business.openingHours && { days: listDayRows(business, now) },
 };

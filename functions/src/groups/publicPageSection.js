@@ -15,7 +15,6 @@ async function loadGroups(scope) {
 }
 
 export const groupsSection = {
-  slot: "afterReviews",
   templateName: "partials/groupsSection",
   load: loadGroups,
 };

@@ -1,7 +1,7 @@
-import { CATEGORY_LABELS } from "../contracts/categories.js";
 import { idSchema } from "../contracts/fields.js";
 import { getGroupPagePath } from "../contracts/groups.js";
 import { createRouter } from "../pages/createRouter.js";
+import { formatBusinessSubtitle } from "../pages/formatBusinessSubtitle.js";
 import { getPageUrl } from "../pages/pageUrls.js";
 import { renderPage } from "../pages/renderPage.js";
 import { loadGroupDirectory } from "./groupDirectory.js";
@@ -23,7 +23,7 @@ export function createGroupRouter(services) {
       description: directory.group.description,
       pageUrl: getPageUrl(services, getGroupPagePath(groupId)),
       isFirstPage: !cursor,
-      categoryLabels: CATEGORY_LABELS,
+      formatBusinessSubtitle,
     });
   });
 

@@ -1,28 +1,37 @@
-import { CATEGORY_LABELS } from "../contracts/categories.js";
 import { formatPhone } from "../contracts/contacts.js";
+import { getOpenStatus } from "../contracts/openingHours.js";
 import { truncateText } from "../contracts/text.js";
 import { loadBusinessScope } from "../core/businessScope.js";
-import {
-  listApprovedReviews,
-  loadPublicRating,
-  loadPublicReviewPage,
-} from "../reviews/publicReviews.js";
+import { listApprovedReviews, loadPublicRating } from "../reviews/publicReviews.js";
 import { createRouter } from "./createRouter.js";
-import { widgetStylesheet } from "./inlineAssets.js";
-import { publicPageSections } from "./publicPageSections.js";
+import { formatBusinessSubtitle } from "./formatBusinessSubtitle.js";
+import { getPageUrl } from "./pageUrls.js";
+import { findContinuedSection, loadSections } from "./publicPageSections.js";
 import { renderPage } from "./renderPage.js";
+import { renderPublicPage } from "./renderPublicPage.js";
 import { setWidgetHeaders } from "./securityHeaders.js";
 
 const WIDGET_REVIEW_COUNT = 3;
 const WIDGET_TEXT_LENGTH = 160;
 
-async function loadSections(scope, { isFirstPage }) {
-  const sections = await Promise.all(
-    publicPageSections
-      .filter(({ slot }) => isFirstPage || slot === "headline")
-      .map(async ({ load, ...section }) => ({ ...section, data: await load(scope) })),
-  );
-  return sections.filter(({ data }) => data);
+async function loadPublicPage(scope, query) {
+  const { services, business, now } = scope;
+  const [rating, sections] = await Promise.all([
+    loadPublicRating(scope),
+    loadSections(scope, query),
+  ]);
+  return {
+    variant: "profile",
+    title: business.name,
+    description: formatBusinessSubtitle(business),
+    business,
+    pageUrl: getPageUrl(services, `/b/${business.id}`),
+    openStatus: getOpenStatus(business, now),
+    phoneText: formatPhone(business.phone, business.countryCode),
+    rating,
+    sections,
+    isFirstPage: !findContinuedSection(query),
+  };
 }
 
 export function createPublicPageRouter(services) {
@@ -30,31 +39,9 @@ export function createPublicPageRouter(services) {
 
   router.get("/b/:businessId", async (request, response) => {
     const scope = await loadBusinessScope({ services }, request.params.businessId);
-    const { business } = scope;
-    const cursor = request.query.after;
-    const isFirstPage = !cursor;
-    const [rating, reviewPage, sections] = await Promise.all([
-      loadPublicRating(scope),
-      loadPublicReviewPage(scope, cursor),
-      loadSections(scope, { isFirstPage }),
-    ]);
-    const subtitle = [CATEGORY_LABELS[business.category], business.townName]
-      .filter(Boolean)
-      .join(" · ");
+    const page = await loadPublicPage(scope, request.query);
     // Revalidated on every visit, so that new stars and hidden text take effect at once.
-    response.set("Cache-Control", "no-cache");
-    renderPage(response, "business", {
-      variant: "profile",
-      title: business.name,
-      description: subtitle,
-      business,
-      subtitle,
-      phoneText: formatPhone(business.phone, business.countryCode),
-      rating,
-      ...reviewPage,
-      sections,
-      isFirstPage,
-    });
+    response.set("Cache-Control", "no-cache").send(renderPublicPage(services, page));
   });
 
   router.get("/b/:businessId/widget", setWidgetHeaders, async (request, response) => {
@@ -66,7 +53,6 @@ export function createPublicPageRouter(services) {
     response.set({ "Cache-Control": "public, max-age=60", "X-Robots-Tag": "noindex" });
     renderPage(response, "widget", {
       variant: "widget",
-      stylesheet: widgetStylesheet,
       title: `Reviews of ${scope.business.name}`,
       business: scope.business,
       rating,

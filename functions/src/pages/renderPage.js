@@ -3,7 +3,7 @@ import { fileURLToPath } from "node:url";
 import { once } from "es-toolkit";
 import { Eta } from "eta";
 import { getAvatarTone, getInitials } from "../contracts/names.js";
-import { pageStylesheet } from "./inlineAssets.js";
+import { getStylesheet } from "./inlineAssets.js";
 import { getPageUrl } from "./pageUrls.js";
 
 const eta = new Eta({
@@ -21,26 +21,33 @@ function getIconMarkup(name) {
   return icon.body;
 }
 
-/**
- * Sends templates/`templateName`.eta inside the layout. `data` needs `title` and may have `status`,
- * `description` and `variant` ("form" or "profile"). See docs/pages.md.
- */
-export function renderPage(response, templateName, { status = 200, ...data }) {
-  const { services } = response.app.locals;
-  const html = eta.render("layout", {
-    variant: "form",
-    stylesheet: pageStylesheet,
+/** Returns the HTML of templates/`templateName`.eta, without the layout. */
+export function renderTemplate(services, templateName, data) {
+  return eta.render(templateName, {
     form: { values: {}, error: null },
     getUrl: (path) => getPageUrl(services, path),
     getAvatarTone,
     getIconMarkup,
     getInitials,
-    // The icon partial adds to this set, and the layout defines each icon in it once.
+    // The icon and stars partials add to these sets, and the layout defines each entry once.
     usedIconNames: new Set(),
-    templateName,
+    usedStarValues: new Set(),
     ...data,
   });
-  response.status(status).type("html").send(html);
+}
+
+/**
+ * Returns the HTML of templates/`templateName`.eta inside the layout. `data` needs `title` and may
+ * have `description` and `variant` ("form", "profile" or "widget"). See docs/pages.md.
+ */
+export function renderDocument(services, templateName, { variant = "form", ...data }) {
+  const stylesheet = getStylesheet(variant);
+  return renderTemplate(services, "layout", { ...data, variant, stylesheet, templateName });
+}
+
+/** Sends the result of `renderDocument`. `data` may also have `status`. */
+export function renderPage(response, templateName, { status = 200, ...data }) {
+  response.status(status).send(renderDocument(response.app.locals.services, templateName, data));
 }
 
 /** `data` is `{ status?, business?, icon, tone?, title, message, action?: { label, url } }`. */

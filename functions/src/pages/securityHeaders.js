@@ -1,8 +1,12 @@
 import helmet from "helmet";
-import { pageStylesheet, reportOpenedScript, widgetStylesheet } from "./inlineAssets.js";
+import { getStylesheet, reportOpenedScript } from "./inlineAssets.js";
 
 function getPagesOrigin(request) {
   return new URL(request.app.locals.services.settings.pagesBaseUrl).origin;
+}
+
+function listStyleSources(...variants) {
+  return variants.map((variant) => () => getStylesheet(variant).policySource);
 }
 
 const ownSources = ["'self'", getPagesOrigin];
@@ -13,7 +17,7 @@ export const setSecurityHeaders = helmet({
     useDefaults: false,
     directives: {
       ...denyingDirectives,
-      styleSrc: pageStylesheet.policySource,
+      styleSrc: listStyleSources("form", "profile"),
       scriptSrc: reportOpenedScript.policySource,
       imgSrc: ownSources,
       connectSrc: ownSources,
@@ -27,7 +31,7 @@ export const setSecurityHeaders = helmet({
 
 const setWidgetPolicy = helmet.contentSecurityPolicy({
   useDefaults: false,
-  directives: { ...denyingDirectives, styleSrc: widgetStylesheet.policySource },
+  directives: { ...denyingDirectives, styleSrc: listStyleSources("widget") },
 });
 
 /** Replaces the headers that forbid framing. The widget has no script and no form to abuse. */

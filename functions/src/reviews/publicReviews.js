@@ -1,15 +1,12 @@
-import { FieldPath } from "firebase-admin/firestore";
 import { ERASED_CUSTOMER_NAME } from "../contracts/customers.js";
-import { idSchema } from "../contracts/fields.js";
 import { formatCount, formatMonth } from "../contracts/formatting.js";
 import { getPublicName } from "../contracts/names.js";
 import { summarizeRatings } from "../contracts/ratings.js";
 import { queryDocuments } from "../core/documents.js";
 import { findRecord, getCollection } from "../core/records.js";
-import { createNotFoundRefusal } from "../core/refusals.js";
+import { loadPagedList } from "../pages/pagedLists.js";
 
 const PAGE_SIZE = 10;
-const CURSOR_PATTERN = /^(\d{1,13})\.(.+)$/;
 
 /** The only fields of a review that leave the business. */
 function toPublicReview({ business }, review) {
@@ -21,16 +18,6 @@ function toPublicReview({ business }, review) {
     replyText: review.reply?.text ?? null,
     monthText: formatMonth(review.createdAt, business.timeZone),
   };
-}
-
-function parseCursor(cursor) {
-  // Cloud Functions parses a query string such as `after[a]=1` into an object.
-  const match = typeof cursor === "string" ? CURSOR_PATTERN.exec(cursor) : null;
-  const [, milliseconds, reviewId] = match ?? [];
-  if (!idSchema.safeParse(reviewId).success) {
-    throw createNotFoundRefusal("That page of reviews doesn’t exist.");
-  }
-  return [new Date(Number(milliseconds)), reviewId];
 }
 
 /** Returns the average and counts of `scope.business`, from its stored totals. */
@@ -46,22 +33,25 @@ export async function loadPublicRating(scope) {
   };
 }
 
-/** Returns `{ reviews, nextCursor }`, newest first. `cursor` is a previous page's `nextCursor`. */
-export async function loadPublicReviewPage(scope, cursor) {
-  const query = getCollection(scope, "reviews")
-    .orderBy("createdAt", "desc")
-    .orderBy(FieldPath.documentId(), "desc")
-    .limit(PAGE_SIZE + 1);
-  const reviews = await queryDocuments(
-    scope,
-    cursor ? query.startAfter(...parseCursor(cursor)) : query,
-  );
-  const lastReview = reviews.length > PAGE_SIZE ? reviews[PAGE_SIZE - 1] : null;
+async function loadReviewList(scope, cursor) {
+  const { items, nextCursor } = await loadPagedList(scope, getCollection(scope, "reviews"), {
+    timeField: "createdAt",
+    pageSize: PAGE_SIZE,
+    cursor,
+  });
   return {
-    reviews: reviews.slice(0, PAGE_SIZE).map((review) => toPublicReview(scope, review)),
-    nextCursor: lastReview && `${lastReview.createdAt.getTime()}.${lastReview.id}`,
+    items: items.map((review) => ({ ...toPublicReview(scope, review), cursor: review.cursor })),
+    nextCursor,
   };
 }
+
+export const reviewsSection = {
+  templateName: "partials/reviewsSection",
+  cursorName: "after",
+  heading: "Reviews",
+  nextLabel: "Older reviews",
+  load: loadReviewList,
+};
 
 export async function listApprovedReviews(scope, limit) {
   const query = getCollection(scope, "reviews")

@@ -17,7 +17,6 @@ async function loadListedMembers(scope) {
 }
 
 export const teamSection = {
-  slot: "afterReviews",
   templateName: "partials/teamSection",
   load: loadListedMembers,
 };

@@ -151,11 +151,9 @@ a:hover {
   flex: none;
   height: 1rem;
   width: 5rem;
-}
-.stars use {
   fill: var(--star);
 }
-.stars .empty {
+.empty {
   fill: none;
   stroke: var(--input-border);
   stroke-width: 1.4;

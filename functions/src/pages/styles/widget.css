@@ -10,10 +10,15 @@ h1 {
 .reviews {
   grid-auto-columns: minmax(min(280px, 88%), 1fr);
   grid-auto-flow: column;
+  margin: 0 -16px;
+  padding: 0 16px;
   overflow-x: auto;
+  scroll-padding: 16px;
+  scroll-snap-type: x mandatory;
 }
 .card {
   align-content: start;
+  scroll-snap-align: start;
 }
 .row a {
   padding: 12px 0;
