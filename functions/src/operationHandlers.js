@@ -12,8 +12,8 @@ import { consumerHandlers, consumerPreloaders } from "./consumers/operations.js"
 import { leadHandlers } from "./leads/operations.js";
 import { redemptionHandlers } from "./redemptions/operations.js";
 import { reviewHandlers } from "./reviews/operations.js";
-import { teamHandlers } from "./team/operations.js";
-import { groupHandlers } from "./groups/operations.js";
+import { teamHandlers, teamPreloaders } from "./team/operations.js";
+import { groupHandlers, groupPreloaders } from "./groups/operations.js";
 import { deletionHandlers } from "./deletion/operations.js";
 
 /** Maps each name in `operationContracts` to its handler. */
@@ -41,4 +41,9 @@ export const operationHandlers = {
  * Maps a name to a function that preloads records for its handler, in the pipeline's first round
  * trip. The `business` and `user` of its scope have only an `id`.
  */
-export const operationPreloaders = { ...consumerPreloaders, ...referralPreloaders };
+export const operationPreloaders = {
+  ...consumerPreloaders,
+  ...referralPreloaders,
+  ...teamPreloaders,
+  ...groupPreloaders,
+};

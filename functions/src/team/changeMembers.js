@@ -7,6 +7,7 @@ import {
 } from "../contracts/team.js";
 import { requireRecord, updateRecord } from "../core/records.js";
 import { createNotFoundRefusal } from "../core/refusals.js";
+import { getUserReference } from "../users/userRecords.js";
 import { endMembership } from "./endMembership.js";
 import { requireNoDenial } from "./requireNoDenial.js";
 import { restrictSentInvitations } from "./restrictInvitations.js";
@@ -40,6 +41,11 @@ export async function makeOwner(scope) {
   const member = await requireEditableMember(scope);
   const permissions = createPermissions(PERMISSION_NAMES);
   updateRecord(scope, "memberships", member, { role: "owner", permissions });
+}
+
+/** An active membership's id is its user's id. */
+export function preloadMemberUser(scope) {
+  scope.transaction.preload(getUserReference(scope, scope.input.membershipId));
 }
 
 export async function removeMember(scope) {

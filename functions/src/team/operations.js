@@ -2,11 +2,17 @@ import { acceptInvitation, declineInvitation } from "./answerInvitations.js";
 import {
   leaveBusiness,
   makeOwner,
+  preloadMemberUser,
   removeMember,
   setMemberListed,
   setMemberPermission,
 } from "./changeMembers.js";
-import { inviteMember, resendInvitation, revokeInvitation } from "./sendInvitations.js";
+import {
+  inviteMember,
+  preloadEmailChecks,
+  resendInvitation,
+  revokeInvitation,
+} from "./sendInvitations.js";
 
 export const teamHandlers = {
   inviteMember,
@@ -20,3 +26,5 @@ export const teamHandlers = {
   removeMember,
   leaveBusiness,
 };
+
+export const teamPreloaders = { inviteMember: preloadEmailChecks, removeMember: preloadMemberUser };

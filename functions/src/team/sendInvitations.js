@@ -1,5 +1,5 @@
 import { isActiveMember } from "../contracts/access.js";
-import { getContactType } from "../contracts/contacts.js";
+import { getContactType, normalizeEmail } from "../contracts/contacts.js";
 import {
   findGrantDenial,
   getMembershipStatus,
@@ -25,9 +25,14 @@ export const BUSINESS_RATE_LIMIT = {
 };
 const CONTACT_RATE_LIMIT = { name: "invitationsPerContact", maxCount: 5, windowMinutes: 60 };
 
-async function requireNonMember(scope, contact) {
+/** Returns the membership of the user who signs in with `contact`, or null. */
+async function findMembershipByContact(scope, contact) {
   const userContact = await getDocument(scope, getUserContactReference(scope, contact));
-  const membership = userContact && (await findRecord(scope, "memberships", userContact.userId));
+  return userContact && findRecord(scope, "memberships", userContact.userId);
+}
+
+async function requireNonMember(scope, contact) {
+  const membership = await findMembershipByContact(scope, contact);
   if (isActiveMember(membership)) {
     const message = `${membership.displayName || "This person"} is already on the team.`;
     throw createFieldRefusal("contact", message, "already_member");
@@ -42,11 +47,17 @@ function listRateLimits({ business }, contact) {
   ];
 }
 
-function preloadInvitationChecks(scope, contact) {
+function preloadContactChecks(scope, contact) {
   const limitReferences = listRateLimits(scope, contact).map(([limit, key]) =>
     getRateLimitReference(scope.services, limit, key),
   );
   scope.transaction.preload(getUserContactReference(scope, contact), ...limitReferences);
+}
+
+/** A phone number has to wait for the business, whose country is needed to normalize it. */
+export function preloadEmailChecks(scope) {
+  const email = normalizeEmail(scope.input.contact);
+  if (email) preloadContactChecks(scope, email);
 }
 
 /** Creates an invitation, or renews `storedInvitation`, and sends its message after the commit. */
@@ -90,8 +101,11 @@ async function issueInvitation(scope, { inviteContact, permissions }, storedInvi
 export async function inviteMember(scope) {
   const { input, business, now } = scope;
   const inviteContact = parseContact(input.contact, business.countryCode);
-  preloadInvitationChecks(scope, inviteContact);
-  const [storedInvitation] = await listInvitations(scope, [inviteContact]);
+  preloadContactChecks(scope, inviteContact);
+  const [[storedInvitation]] = await Promise.all([
+    listInvitations(scope, [inviteContact]),
+    findMembershipByContact(scope, inviteContact), // Loaded for `requireNonMember`.
+  ]);
   if (storedInvitation && getMembershipStatus(storedInvitation, now) === "invited") {
     const message = "They already have an invitation. You can resend it from Team.";
     throw createFieldRefusal("contact", message, "already_invited");
