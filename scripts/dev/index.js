@@ -1,7 +1,8 @@
 import { program } from "commander";
 import QRCode from "qrcode";
+import { DEV_PROJECT_ID } from "../../dev/backend/addresses.js";
 import { testLogins } from "../../dev/seed/logins.js";
-import { BACKEND_PORTS, PROJECT_ID, startBackend } from "../lib/backend.js";
+import { BACKEND_PORTS, startBackend } from "../lib/backend.js";
 import { CommandError } from "../lib/CommandError.js";
 import { getLanAddress, LOOPBACK_ADDRESS } from "../lib/network.js";
 import { checkEmulatorPrerequisites, checkPortsAvailable } from "../lib/prerequisites.js";
@@ -32,7 +33,7 @@ async function runJobTimer(env) {
 function printBackendSummary(host) {
   printSection("Backend", [
     ["Inbox (email, SMS)", `http://${host}:${BACKEND_PORTS.inbox}`],
-    ["Functions", `http://${host}:${BACKEND_PORTS.functions}/${PROJECT_ID}/us-central1`],
+    ["Functions", `http://${host}:${BACKEND_PORTS.functions}/${DEV_PROJECT_ID}/us-central1`],
     ["Firestore", `${host}:${BACKEND_PORTS.firestore}`],
     ["Auth", `${host}:${BACKEND_PORTS.auth}`],
     ["Logs", ".cache/logs/"],

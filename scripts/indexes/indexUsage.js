@@ -1,6 +1,7 @@
 import fs from "node:fs";
 import path from "node:path";
-import { BACKEND_PORTS, PROJECT_ID } from "../lib/backend.js";
+import { DEV_PROJECT_ID } from "../../dev/backend/addresses.js";
+import { BACKEND_PORTS } from "../lib/backend.js";
 import { CommandError } from "../lib/CommandError.js";
 import { readJsonFile } from "../lib/files.js";
 import { LOOPBACK_ADDRESS } from "../lib/network.js";
@@ -20,12 +21,12 @@ export function clearUsageReports() {
 /** Saves the report of the project that the Functions emulator uses. */
 export async function saveEmulatorUsageReport() {
   const origin = `http://${LOOPBACK_ADDRESS}:${BACKEND_PORTS.firestore}`;
-  const database = `projects/${PROJECT_ID}/databases/(default)`;
-  const url = `${origin}/emulator/v1/projects/${PROJECT_ID}:indexUsage?database=${database}`;
+  const database = `projects/${DEV_PROJECT_ID}/databases/(default)`;
+  const url = `${origin}/emulator/v1/projects/${DEV_PROJECT_ID}:indexUsage?database=${database}`;
   const response = await fetch(url);
   if (!response.ok) throw new CommandError(`GET ${url} returned status ${response.status}.`);
   fs.mkdirSync(REPORT_DIRECTORY, { recursive: true });
-  fs.writeFileSync(path.join(REPORT_DIRECTORY, `${PROJECT_ID}.json`), await response.text());
+  fs.writeFileSync(path.join(REPORT_DIRECTORY, `${DEV_PROJECT_ID}.json`), await response.text());
 }
 
 /** Returns the indexes that the saved reports require and firestore.indexes.json lacks. */

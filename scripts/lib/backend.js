@@ -1,11 +1,10 @@
 import fs from "node:fs";
+import { DEV_PROJECT_ID } from "../../dev/backend/addresses.js";
 import { CommandError } from "./CommandError.js";
 import { readJsonFile } from "./files.js";
 import { LOOPBACK_ADDRESS, WILDCARD_ADDRESS } from "./network.js";
 import { LOG_DIRECTORY, resolveFromRoot } from "./paths.js";
 import { startServer } from "./startServer.js";
-
-export const PROJECT_ID = "demo-sentby";
 
 const DEV_CONFIG_PATH = resolveFromRoot("firebase.dev.json");
 // The Firebase CLI has no host flag, and it resolves paths from the directory of its config file.
@@ -40,7 +39,7 @@ async function startEmulators({ lanAddress, onLine }) {
     commandArguments: [
       "emulators:start",
       `--only=${EMULATOR_NAMES.join(",")}`,
-      `--project=${PROJECT_ID}`,
+      `--project=${DEV_PROJECT_ID}`,
       `--config=${configPath}`,
     ],
     options: {
