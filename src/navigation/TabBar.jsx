@@ -5,21 +5,24 @@ import { useIsOverlayOpen } from "../components/composites/Overlay/overlayStack"
 import Icon from "../components/primitives/Icon";
 import Text from "../components/primitives/Text";
 import Touchable from "../components/primitives/Touchable";
+import { getTabProps } from "../components/primitives/Touchable/tabProps";
 import { spacing } from "../utils/theme";
+import { useAppTheme } from "../utils/useAppTheme";
 import { useThemedStyles } from "../utils/useThemedStyles";
 import { createStyles } from "./styles";
 
 const MAX_BADGE_COUNT = 99;
 
-function TabButton({ title, iconName, badgeCount, isSelected, isRail, onPress }) {
+function TabButton({ title, iconName, badgeCount, index, tabCount, isSelected, isRail, onPress }) {
   const styles = useThemedStyles(createStyles);
   const tone = isSelected ? "primary" : "secondary";
   return (
     <Touchable
-      role="tab"
+      {...getTabProps({ index, tabCount, isSelected })}
       feedback="opacity"
       aria-label={badgeCount > 0 ? `${title}, ${badgeCount} waiting` : title}
-      aria-selected={isSelected}
+      accessibilityShowsLargeContentViewer
+      accessibilityLargeContentTitle={title}
       onPress={onPress}
       style={[styles.tab, isRail ? styles.railTab : styles.barTab]}
     >
@@ -51,11 +54,27 @@ function TabButton({ title, iconName, badgeCount, isSelected, isRail, onPress })
 /** The bottom bar on phones and the navigation rail on tablets. */
 export default function TabBar({ state, descriptors, navigation, insets, isRail }) {
   const styles = useThemedStyles(createStyles);
+  const { colors } = useAppTheme();
   const isOverlayOpen = useIsOverlayOpen();
   const reportHeight = useContext(BottomTabBarHeightCallbackContext);
   const style = isRail
     ? [styles.rail, { paddingTop: insets.top + spacing.md, paddingLeft: insets.left }]
     : [styles.bar, { paddingBottom: insets.bottom }];
+  // The status bar's text is white, so the header's color continues over the rail and its border.
+  const statusBarStyle = {
+    position: "absolute",
+    top: 0,
+    left: 0,
+    right: -1,
+    height: insets.top,
+    backgroundColor: colors.gradientStart,
+  };
+
+  function pressTab({ key, name, params }) {
+    // `useScrollToTop` listens for this event.
+    navigation.emit({ type: "tabPress", target: key });
+    navigation.navigate(name, params);
+  }
 
   return (
     <View
@@ -65,13 +84,16 @@ export default function TabBar({ state, descriptors, navigation, insets, isRail 
       onLayout={({ nativeEvent }) => reportHeight(isRail ? 0 : nativeEvent.layout.height)}
       style={style}
     >
+      {isRail ? <View style={statusBarStyle} /> : null}
       {state.routes.map((route, index) => (
         <TabButton
           key={route.key}
           {...descriptors[route.key].options}
+          index={index}
+          tabCount={state.routes.length}
           isSelected={index === state.index}
           isRail={isRail}
-          onPress={() => navigation.navigate(route.name, route.params)}
+          onPress={() => pressTab(route)}
         />
       ))}
     </View>

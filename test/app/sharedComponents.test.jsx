@@ -1,6 +1,8 @@
-import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { act, fireEvent, screen, userEvent, waitFor } from "@testing-library/react-native";
+import { FlatList } from "react-native";
 import ListDetail from "../../src/components/composites/ListDetail";
 import PagedList from "../../src/components/composites/PagedList";
+import SegmentedControl from "../../src/components/composites/SegmentedControl";
 import Button from "../../src/components/primitives/Button";
 import Text from "../../src/components/primitives/Text";
 import { useList } from "../../src/store/hooks/useList";
@@ -70,6 +72,30 @@ describe("a list", () => {
     await act(async () => jest.advanceTimersByTime(15_000));
 
     expect(screen.getByText(TIMEOUT_ERROR.message)).toBeOnTheScreen();
+  });
+});
+
+describe("a tab", () => {
+  afterEach(() => jest.restoreAllMocks());
+
+  test("tells VoiceOver its role and position", async () => {
+    const options = ["Live", "Ended"].map((label) => ({ value: label, label }));
+
+    await renderScreens({ Tabs: () => <SegmentedControl options={options} value="Live" /> });
+
+    expect(screen.getByRole("tab", { name: "Ended" })).toHaveAccessibilityValue({
+      text: "tab, 2 of 2",
+    });
+  });
+
+  test("scrolls its list to the top when pressed again", async () => {
+    const scrollToOffset = jest.spyOn(FlatList.prototype, "scrollToOffset");
+    const { owner } = await backend.createEmptyBusinessFixture();
+    await renderApp({ client: owner, route: "Posts" });
+
+    await userEvent.press(await screen.findByRole("tab", { name: "Posts", selected: true }));
+
+    await waitFor(() => expect(scrollToOffset).toHaveBeenCalledWith({ offset: 0, animated: true }));
   });
 });
 

@@ -22,7 +22,7 @@ export default function ActionSheet({ actions, onClose, ...sheetProps }) {
           <ListRow
             key={action.label}
             aria-label={action.label}
-            accessibilityHint={action.description}
+            hint={action.description}
             leading={action.icon ? <IconTile icon={action.icon} tone={iconTone} /> : null}
             title={action.label}
             titleTone={titleTone}

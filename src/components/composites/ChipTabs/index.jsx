@@ -3,6 +3,7 @@ import { ScrollView, StyleSheet } from "react-native";
 import { useReducedMotion } from "react-native-reanimated";
 import { spacing } from "../../../utils/theme";
 import Chip from "../../primitives/Chip";
+import { getTabProps } from "../../primitives/Touchable/tabProps";
 
 // Keeps the end of the previous chip in view, which shows that the row scrolls.
 const SCROLL_MARGIN = 56;
@@ -38,10 +39,10 @@ export default function ChipTabs({ label, options, value, onChange }) {
       style={styles.scroll}
       contentContainerStyle={styles.content}
     >
-      {options.map((option) => (
+      {options.map((option, index) => (
         <Chip
           key={option.value}
-          role="tab"
+          {...getTabProps({ index, tabCount: options.length, isSelected: option.value === value })}
           label={option.label}
           count={option.count}
           icon={option.icon}

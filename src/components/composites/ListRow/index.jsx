@@ -29,6 +29,8 @@ export default function ListRow({
   action,
   selected = false,
   padded = true,
+  disabled,
+  hint,
   onPress,
   style,
   ...touchableProps
@@ -42,6 +44,7 @@ export default function ListRow({
     padded && styles.padded,
     action && styles.beforeAction,
     !action && selected && styles.selected,
+    chevron && disabled && styles.disabled,
     style,
   ];
 
@@ -68,6 +71,8 @@ export default function ListRow({
   const row = onPress ? (
     <Touchable
       aria-selected={selected || undefined}
+      accessibilityHint={hint}
+      disabled={disabled}
       onPress={onPress}
       style={rowStyle}
       {...touchableProps}

@@ -1,4 +1,4 @@
-export function createStyles({ colors, sizes, spacing }) {
+export function createStyles({ colors, radius, sizes, spacing }) {
   return {
     row: {
       flexDirection: "row",
@@ -7,7 +7,13 @@ export function createStyles({ colors, sizes, spacing }) {
       minHeight: sizes.touchTarget,
     },
     padded: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
-    selected: { backgroundColor: colors.primaryContainer },
+    // An outline, as on a selected Card: a tinted fill would hide the row's tinted avatar and badge.
+    selected: {
+      borderRadius: radius.card - 1,
+      backgroundColor: colors.background,
+      boxShadow: `inset 0 0 0 2px ${colors.primary}`,
+    },
+    disabled: { opacity: 0.6 },
     texts: { flex: 1, minWidth: 0, gap: 1 },
     trailing: { maxWidth: "45%", alignItems: "flex-end" },
     withAction: { flexDirection: "row", alignItems: "center" },

@@ -1,6 +1,7 @@
 import { NavigationContext } from "@react-navigation/native";
 import { useContext } from "react";
 import { useAccount } from "../../../store/hooks/useAccount";
+import { spacing } from "../../../utils/theme";
 import Notice from "../../primitives/Notice";
 
 const BLOCKER_STYLES = {
@@ -9,16 +10,19 @@ const BLOCKER_STYLES = {
   subscription_inactive: { tone: "warning", icon: "lock-closed-outline" },
 };
 
+const INSET_STYLE = { marginHorizontal: spacing.lg, marginBottom: spacing.md };
+
 /** Says why an action is disabled or was refused. Renders nothing when neither applies. */
 export default function OperationNotice({
   operation,
   operations = [operation],
   hideOffline = false,
   hiddenFieldNames = [],
-  style,
+  inset = false,
 }) {
   const navigation = useContext(NavigationContext);
   const { isOwner } = useAccount();
+  const style = inset && INSET_STYLE;
 
   function getSubscriptionAction({ reason }) {
     if (reason !== "subscription_inactive" || !isOwner || !navigation) return undefined;

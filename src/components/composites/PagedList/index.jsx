@@ -1,4 +1,5 @@
-import { useState } from "react";
+import { useScrollToTop } from "@react-navigation/native";
+import { useRef, useState } from "react";
 import { KeyboardAwareScrollView } from "react-native-keyboard-controller";
 import Animated, { LinearTransition } from "react-native-reanimated";
 import { durations } from "../../../utils/theme";
@@ -35,6 +36,8 @@ export default function PagedList({
   const { rows } = list;
   // A tall window shows the end of the first page at once; opening a screen must not read a second.
   const [hasScrolled, setHasScrolled] = useState(false);
+  const listRef = useRef(null);
+  useScrollToTop(listRef);
   useReportSavedAt(list.savedAt);
 
   function renderRow({ item, index }) {
@@ -61,6 +64,7 @@ export default function PagedList({
 
   return (
     <Animated.FlatList
+      ref={listRef}
       data={rows}
       renderItem={renderRow}
       itemLayoutAnimation={ROW_TRANSITION}

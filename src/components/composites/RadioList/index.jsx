@@ -12,7 +12,7 @@ export default function RadioList({ label, options, value, onChange, disabled = 
           role="radio"
           aria-label={option.label}
           aria-checked={option.value === value}
-          accessibilityHint={option.description}
+          hint={option.description}
           leading={option.icon ? <IconTile icon={option.icon} tone={option.tone} /> : null}
           title={option.label}
           subtitle={option.description}

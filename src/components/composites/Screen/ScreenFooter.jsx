@@ -1,13 +1,10 @@
-import { useEffect } from "react";
 import { ScrollView } from "react-native";
 import { KeyboardStickyView } from "react-native-keyboard-controller";
-import { useDispatch } from "react-redux";
-import { setFooterHeight } from "../../../store/overlaySlice";
-import { useIsRouteFocused } from "../../../utils/useIsRouteFocused";
 import { useLayout } from "../../../utils/useLayout";
 import { useThemedStyles } from "../../../utils/useThemedStyles";
 import { createStyles, getSideInsetStyle } from "./styles";
 import { useScreenInsets } from "./useScreenInsets";
+import { useSnackbarClearance } from "./useSnackbarClearance";
 
 // At large text sizes a footer scrolls, so that it cannot push the content off the screen.
 const MAX_HEIGHT_RATIO = 0.45;
@@ -23,16 +20,7 @@ export default function ScreenFooter({
   const styles = useThemedStyles(createStyles);
   const insets = useScreenInsets();
   const windowHeight = useLayout().height;
-  const dispatch = useDispatch();
-  const isFocused = useIsRouteFocused();
-
-  useEffect(() => {
-    if (!isFocused) return undefined;
-    dispatch(setFooterHeight(height));
-    return () => {
-      dispatch(setFooterHeight(0));
-    };
-  }, [dispatch, height, isFocused]);
+  useSnackbarClearance(height);
 
   return (
     <KeyboardStickyView

@@ -1,12 +1,12 @@
 import { StatusBar } from "expo-status-bar";
 import { useMemo, useState } from "react";
 import { StyleSheet, View } from "react-native";
-import { sizes, spacing } from "../../../utils/theme";
+import { sizes } from "../../../utils/theme";
 import { useThemedStyles } from "../../../utils/useThemedStyles";
-import Button from "../../primitives/Button";
 import Gradient from "../../primitives/Gradient";
 import { useIsOverlayOpen } from "../Overlay/overlayStack";
 import ScrollBody from "../ScrollBody";
+import FloatingAction, { FLOATING_ACTION_CLEARANCE } from "./FloatingAction";
 import HeroLayout from "./HeroLayout";
 import OfflineBanner from "./OfflineBanner";
 import { SavedAtContext, useSavedAtRegistry } from "./savedAt";
@@ -17,7 +17,6 @@ import { createStyles, getSideInsetStyle } from "./styles";
 import { useScreenInsets } from "./useScreenInsets";
 
 const MAX_WIDTHS = { content: sizes.contentWidth, form: sizes.formWidth, full: undefined };
-const FLOATING_ACTION_CLEARANCE = 72;
 // Space under a focused field: for its message, or without a footer also for its submit button.
 const FIELD_MESSAGE_CLEARANCE = 44;
 const INLINE_BUTTON_CLEARANCE = 120;
@@ -68,7 +67,6 @@ export default function Screen({
       {isHero ? null : headerContent}
     </ScreenHeader>
   );
-  const floatingPosition = { right: insets.right + spacing.lg, bottom: bottomInset + spacing.lg };
 
   return (
     <ScreenContext value={screenLayout}>
@@ -88,9 +86,7 @@ export default function Screen({
               <View style={[styles.fill, getSideInsetStyle(insets)]}>
                 {scroll ? <ScrollBody gap={gap}>{children}</ScrollBody> : children}
                 {floatingAction ? (
-                  <View style={[styles.floatingAction, floatingPosition]}>
-                    <Button style={styles.floatingButton} {...floatingAction} />
-                  </View>
+                  <FloatingAction bottomInset={bottomInset} {...floatingAction} />
                 ) : null}
               </View>
             </>

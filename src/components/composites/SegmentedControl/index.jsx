@@ -2,6 +2,7 @@ import { View } from "react-native";
 import { useThemedStyles } from "../../../utils/useThemedStyles";
 import Text from "../../primitives/Text";
 import Touchable from "../../primitives/Touchable";
+import { getTabProps } from "../../primitives/Touchable/tabProps";
 
 export default function SegmentedControl({ label, options, value, onChange }) {
   const styles = useThemedStyles(createStyles);
@@ -9,15 +10,14 @@ export default function SegmentedControl({ label, options, value, onChange }) {
   const minWidth = options.length === 2 ? "50%" : "25%";
   return (
     <View role="tablist" aria-label={label} style={styles.track}>
-      {options.map((option) => {
+      {options.map((option, index) => {
         const isSelected = option.value === value;
         return (
           <Touchable
             key={option.value}
             feedback="opacity"
-            role="tab"
+            {...getTabProps({ index, tabCount: options.length, isSelected })}
             aria-label={option.count ? `${option.label}, ${option.count}` : option.label}
-            aria-selected={isSelected}
             onPress={() => onChange(option.value)}
             style={[styles.target, { minWidth }]}
           >

@@ -14,7 +14,7 @@ export default function SwitchRow({
       role="switch"
       aria-label={title}
       aria-checked={Boolean(value)}
-      accessibilityHint={subtitle}
+      hint={subtitle}
       title={title}
       subtitle={subtitle}
       disabled={disabled}

@@ -2,7 +2,6 @@ import Icon from "../Icon";
 
 const ICON_NAMES = {
   circle: { checked: "checkmark-circle", unchecked: "ellipse-outline" },
-  checkbox: { checked: "checkbox", unchecked: "square-outline" },
   radio: { checked: "radio-button-on", unchecked: "radio-button-off" },
 };
 

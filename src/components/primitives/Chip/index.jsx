@@ -21,7 +21,6 @@ export default function Chip({
       role={role}
       aria-label={count ? `${label}, ${count}` : label}
       aria-checked={isCheckable ? selected : undefined}
-      aria-selected={role === "tab" ? selected : undefined}
       style={styles.target}
       {...touchableProps}
     >

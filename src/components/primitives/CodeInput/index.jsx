@@ -1,5 +1,6 @@
 import { useState } from "react";
 import { StyleSheet, TextInput, View } from "react-native";
+import { useAppTheme } from "../../../utils/useAppTheme";
 import { useThemedStyles } from "../../../utils/useThemedStyles";
 import Field from "../Field";
 import { createBoxStyles } from "../Field/styles";
@@ -7,7 +8,11 @@ import Row from "../Row";
 import Text from "../Text";
 
 const NUMERIC_PROPS = { keyboardType: "number-pad", autoComplete: "one-time-code" };
-const ALPHANUMERIC_PROPS = { autoCapitalize: "characters", autoComplete: "off" };
+const ALPHANUMERIC_PROPS = {
+  keyboardType: "ascii-capable",
+  autoCapitalize: "characters",
+  autoComplete: "off",
+};
 
 /** One real input lies over the boxes, so that paste, autofill and screen readers work. */
 export default function CodeInput({
@@ -22,6 +27,7 @@ export default function CodeInput({
   disabled = false,
   ...inputProps
 }) {
+  const { dark } = useAppTheme();
   const styles = useThemedStyles(createStyles);
   const boxStyles = useThemedStyles(createBoxStyles);
   const [isFocused, setIsFocused] = useState(false);
@@ -65,6 +71,7 @@ export default function CodeInput({
           readOnly={disabled}
           caretHidden
           autoCorrect={false}
+          keyboardAppearance={dark ? "dark" : "light"}
           onChangeText={handleChangeText}
           onFocus={() => setIsFocused(true)}
           onBlur={() => setIsFocused(false)}
@@ -81,7 +88,13 @@ function createStyles({ colors }) {
   return {
     frame: { maxWidth: 420 },
     cell: { flex: 1, justifyContent: "center", paddingLeft: 0 },
-    // iOS delivers no touches, and so no paste menu, to a view below 0.01 opacity.
-    input: { ...StyleSheet.absoluteFill, color: colors.transparent, opacity: 0.02 },
+    input: {
+      ...StyleSheet.absoluteFill,
+      color: colors.transparent,
+      // The text is narrower than a finger, so a press puts the hidden cursor at its end.
+      fontSize: 1,
+      // iOS delivers no touches, and so no paste menu, to a view below 0.01 opacity.
+      opacity: 0.02,
+    },
   };
 }

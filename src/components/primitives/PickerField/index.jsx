@@ -12,7 +12,6 @@ import Touchable from "../Touchable";
 /** A field that shows a chosen value and opens a picker when pressed. */
 export default function PickerField({
   label,
-  hideLabel = false,
   valueLabel,
   placeholder = "Choose",
   icon,
@@ -24,7 +23,7 @@ export default function PickerField({
   const boxStyles = useThemedStyles(createBoxStyles);
   const isClearable = Boolean(onClear && valueLabel && !disabled);
   return (
-    <Field label={hideLabel ? null : label} {...fieldProps}>
+    <Field label={label} {...fieldProps}>
       <Row
         gap="none"
         style={[

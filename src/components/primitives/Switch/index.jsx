@@ -36,9 +36,13 @@ export default function Switch({ value, onValueChange, label, disabled = false }
   );
 }
 
-function createStyles({ colors, radius, sizes }) {
+function createStyles({ colors, radius, sizes, spacing }) {
   return {
-    target: { minHeight: sizes.touchTarget, justifyContent: "center" },
+    target: {
+      minHeight: sizes.touchTarget,
+      justifyContent: "center",
+      paddingHorizontal: spacing.xs,
+    },
     track: {
       width: 48,
       padding: 3,

@@ -10,6 +10,7 @@ import { useServices } from "../../../services/ServicesContext";
 import { useIsOnline } from "../../../store/hooks/useIsOnline";
 import { closeHelp, closeSwitcher } from "../../../store/overlaySlice";
 import { clearSavedData } from "../../../store/savedDataSlice";
+import { useAppTheme } from "../../../utils/useAppTheme";
 import { useDisclosure } from "../../../utils/useDisclosure";
 import { useThemedStyles } from "../../../utils/useThemedStyles";
 import ProblemReportSheet from "../Help/ProblemReportSheet";
@@ -17,6 +18,7 @@ import ProblemReportSheet from "../Help/ProblemReportSheet";
 /** The error boundary's fallback. */
 export default function Crash({ resetErrorBoundary }) {
   const { splashScreen } = useServices();
+  const { dark } = useAppTheme();
   const styles = useThemedStyles(createStyles);
   const dispatch = useDispatch();
   const isOnline = useIsOnline();
@@ -36,14 +38,14 @@ export default function Crash({ resetErrorBoundary }) {
 
   return (
     <DialogHost>
-      <StatusBar style="auto" />
+      <StatusBar style={dark ? "light" : "dark"} />
       <ScrollView style={styles.screen} contentContainerStyle={styles.content}>
         <EmptyState
           bare
           icon="construct-outline"
           tone="warning"
           title="Something went wrong"
-          message="Your reviews and customers are safe. Restart to continue."
+          message="Your reviews and customers are safe."
           action={{ label: "Restart", icon: "refresh", onPress: restartApp }}
         >
           <Button variant="text" label="Report a problem" onPress={reportSheet.open} />

@@ -11,8 +11,8 @@ import FormTextField from "../../../components/composites/FormTextField";
 import Sheet from "../../../components/composites/Sheet";
 import Notice from "../../../components/primitives/Notice";
 import { useAccount } from "../../../store/hooks/useAccount";
+import { useDeviceAction } from "../../../store/hooks/useDeviceAction";
 import { useIsOnline } from "../../../store/hooks/useIsOnline";
-import { useRequest } from "../../../store/hooks/useRequest";
 import { queueProblemReport } from "../../../store/reportQueueThunks";
 import { useOperationForm } from "../../../utils/useOperationForm";
 import ReportAttachments from "./ReportAttachments";
@@ -34,13 +34,13 @@ export default function ProblemReportSheet({ screenshotBase64, onClose }) {
   const attachedBase64 = isScreenshotIncluded ? screenshotBase64 : null;
   const delayMessage = getDelayMessage({ isSignedIn, isOnline });
 
-  const request = useRequest(async ({ text }) => {
+  // Queueing needs no connection, which makes a report the one write that works offline.
+  const operation = useDeviceAction(async ({ text }) => {
     await dispatch(queueProblemReport({ text, screenshotBase64: attachedBase64 }));
     await persistor.flush();
   });
   const form = useOperationForm({
-    // A report is the one write that works offline.
-    operation: { ...request, blocker: null },
+    operation,
     schema: formSchema,
     defaultValues: { text: "" },
     successMessage: `Thank you. ${delayMessage ?? "Your report is on its way."}`,
@@ -66,7 +66,7 @@ export default function ProblemReportSheet({ screenshotBase64, onClose }) {
           screenshotBase64={attachedBase64}
           onRemoveScreenshot={() => setIsScreenshotIncluded(false)}
         />
-        {delayMessage ? <Notice tone="info" message={delayMessage} /> : null}
+        {delayMessage ? <Notice message={delayMessage} /> : null}
         {isSignedIn ? null : <SupportAddress />}
       </Form>
     </Sheet>

@@ -6,7 +6,6 @@ import Avatar from "../../../components/primitives/Avatar";
 import IconButton from "../../../components/primitives/IconButton";
 import { useAccount } from "../../../store/hooks/useAccount";
 import { useSettingRequest } from "./mutations";
-import { styles } from "./styles";
 
 export default function FollowedBusinessRow({ row, onUnfollowed }) {
   const { businessId, name, category, logoUrl } = row;
@@ -49,11 +48,7 @@ export default function FollowedBusinessRow({ row, onUnfollowed }) {
           />
         }
       />
-      <OperationNotice
-        hideOffline
-        operations={[settingRequest, unfollowOperation]}
-        style={styles.rowNotice}
-      />
+      <OperationNotice hideOffline operations={[settingRequest, unfollowOperation]} inset />
     </>
   );
 }

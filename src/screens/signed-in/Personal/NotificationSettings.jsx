@@ -4,9 +4,7 @@ import ListCard from "../../../components/composites/ListCard";
 import PagedList from "../../../components/composites/PagedList";
 import Screen from "../../../components/composites/Screen";
 import Section from "../../../components/composites/Section";
-import Notice from "../../../components/primitives/Notice";
 import { useAccount } from "../../../store/hooks/useAccount";
-import { useIsOnline } from "../../../store/hooks/useIsOnline";
 import FollowedBusinessRow from "./FollowedBusinessRow";
 import { useFollowedBusinesses } from "./queries";
 import SettingRow from "./SettingRow";
@@ -34,14 +32,10 @@ function ReviewSettings() {
 
 export default function NotificationSettings() {
   const { isPersonal } = useAccount();
-  const isOnline = useIsOnline();
   const list = useFollowedBusinesses();
 
   const header = (
     <>
-      {isOnline ? null : (
-        <Notice tone="neutral" icon="lock-closed-outline" message="Reconnect to change these." />
-      )}
       {isPersonal ? null : <ReviewSettings />}
       <Section title="What you hear about" description="From the businesses you follow">
         <ListCard>

@@ -3,7 +3,6 @@ import SwitchRow from "../../../components/composites/SwitchRow";
 import IconTile from "../../../components/primitives/IconTile";
 import { useAccount } from "../../../store/hooks/useAccount";
 import { useSettingRequest } from "./mutations";
-import { styles } from "./styles";
 
 export default function SettingRow({ name, icon, tone, ...rowProps }) {
   const { user } = useAccount();
@@ -17,7 +16,7 @@ export default function SettingRow({ name, icon, tone, ...rowProps }) {
         onValueChange={(value) => request.saveSetting(name, value)}
         {...rowProps}
       />
-      <OperationNotice hideOffline operation={request} style={styles.rowNotice} />
+      <OperationNotice hideOffline operation={request} inset />
     </>
   );
 }

@@ -21,7 +21,7 @@ export default function PersonalHome({ navigation }) {
     <>
       <ListCard>
         <ListRow
-          leading={<Avatar name={user.displayName} size={56} />}
+          leading={<Avatar name={user.displayName} />}
           title={user.displayName}
           subtitle={contacts.join("\n")}
         />

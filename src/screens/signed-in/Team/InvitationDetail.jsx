@@ -29,8 +29,8 @@ function isPending(invitation) {
 
 export default function InvitationDetail({ invitation, onRevoked }) {
   const { countryCode } = useAccount();
-  const resend = useOperation("resendInvitation");
-  const revocation = useConfirmedOperation("revokeInvitation");
+  const resendOperation = useOperation("resendInvitation");
+  const revokeOperation = useConfirmedOperation("revokeInvitation");
   const composeTextDraft = useTextDraft();
   const deliveryNotice = isPending(invitation) && DELIVERY_NOTICES[invitation.deliveryStatus];
   const revokeVerb = isPending(invitation) ? "Revoke" : "Delete";
@@ -38,7 +38,7 @@ export default function InvitationDetail({ invitation, onRevoked }) {
 
   function resendInvitation() {
     const successMessage = `Invitation renewed for ${INVITATION_LIFETIME_DAYS} days`;
-    resend.execute(input, { successMessage, onSuccess: composeTextDraft });
+    resendOperation.execute(input, { successMessage, onSuccess: composeTextDraft });
   }
 
   function revokeInvitation() {
@@ -48,7 +48,7 @@ export default function InvitationDetail({ invitation, onRevoked }) {
       confirmLabel: revokeVerb,
       destructive: true,
     };
-    revocation.confirmAndExecute(dialog, input, {
+    revokeOperation.confirmAndExecute(dialog, input, {
       successMessage: "Invitation removed",
       onSuccess: onRevoked,
     });
@@ -60,17 +60,17 @@ export default function InvitationDetail({ invitation, onRevoked }) {
         <InvitationRow row={invitation} />
       </ListCard>
       {deliveryNotice ? <Notice {...deliveryNotice} /> : null}
-      <OperationNotice operation={resend} />
+      <OperationNotice hideOffline operation={resendOperation} />
       <OperationButton
-        operation={resend}
+        operation={resendOperation}
         icon="paper-plane-outline"
         label="Resend invitation"
         onPress={resendInvitation}
       />
       <PermissionsSection title="What they can do once they join" member={invitation} />
-      {revocation.error ? <OperationNotice operation={revocation} /> : null}
+      {revokeOperation.error ? <OperationNotice operation={revokeOperation} /> : null}
       <OperationButton
-        operation={revocation}
+        operation={revokeOperation}
         variant="danger"
         label={`${revokeVerb} invitation`}
         onPress={revokeInvitation}

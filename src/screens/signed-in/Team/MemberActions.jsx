@@ -6,8 +6,8 @@ import { useAccount } from "../../../store/hooks/useAccount";
 
 export default function MemberActions({ member, name, onRemoved }) {
   const { business, membership: actor } = useAccount();
-  const promotion = useConfirmedOperation("makeOwner");
-  const removal = useConfirmedOperation("removeMember");
+  const promoteOperation = useConfirmedOperation("makeOwner");
+  const removeOperation = useConfirmedOperation("removeMember");
   const canPromote = isOwner(actor) && !isOwner(member);
   const input = { membershipId: member.id };
 
@@ -17,7 +17,9 @@ export default function MemberActions({ member, name, onRemoved }) {
       message: `Owners can do everything: manage the plan, remove other owners and delete ${business.name}. You stay an owner too.`,
       confirmLabel: "Make owner",
     };
-    promotion.confirmAndExecute(dialog, input, { successMessage: `${name} is now an owner` });
+    promoteOperation.confirmAndExecute(dialog, input, {
+      successMessage: `${name} is now an owner`,
+    });
   }
 
   function removeMember() {
@@ -27,7 +29,7 @@ export default function MemberActions({ member, name, onRemoved }) {
       confirmLabel: "Remove",
       destructive: true,
     };
-    removal.confirmAndExecute(dialog, input, {
+    removeOperation.confirmAndExecute(dialog, input, {
       successMessage: `${name} was removed`,
       onSuccess: onRemoved,
     });
@@ -35,16 +37,19 @@ export default function MemberActions({ member, name, onRemoved }) {
 
   return (
     <>
-      <OperationNotice hideOffline operations={canPromote ? [promotion, removal] : [removal]} />
+      <OperationNotice
+        hideOffline
+        operations={canPromote ? [promoteOperation, removeOperation] : [removeOperation]}
+      />
       <OperationButton
-        operation={removal}
+        operation={removeOperation}
         variant="danger"
         label="Remove from team"
         onPress={removeMember}
       />
       {canPromote ? (
         <OperationButton
-          operation={promotion}
+          operation={promoteOperation}
           variant="text"
           icon="key-outline"
           label="Make an owner"

@@ -10,6 +10,7 @@ import Card from "../../../components/primitives/Card";
 import Notice from "../../../components/primitives/Notice";
 import { useAccount } from "../../../store/hooks/useAccount";
 import { useOperation } from "../../../store/hooks/useOperation";
+import { useLayout } from "../../../utils/useLayout";
 import LeaveTeamButton from "./LeaveTeamButton";
 import MemberActions from "./MemberActions";
 import { getMemberName } from "./memberLabels";
@@ -19,6 +20,7 @@ import PermissionsSection from "./PermissionsSection";
 export default function MemberDetail({ member, onRemoved }) {
   const { membership: actor, countryCode, timeZone, hasPermission } = useAccount();
   const { blocker } = useOperation("setMemberPermission");
+  const { isNarrow } = useLayout();
   const denial = findMemberChangeDenial(actor, member);
   const isSelf = member.id === actor.id;
   const name = getMemberName(member, countryCode);
@@ -33,7 +35,7 @@ export default function MemberDetail({ member, onRemoved }) {
           leading={<Avatar name={name} size={52} />}
           title={name}
           subtitle={`${ROLE_LABELS[member.role]} · joined ${joinedMonth}`}
-          trailing={<Badge label="Active" tone="success" />}
+          trailing={isNarrow ? null : <Badge label="Active" tone="success" />}
         />
       </Card>
       {/* On the user's own page, the permissions section says why its switches are disabled. */}

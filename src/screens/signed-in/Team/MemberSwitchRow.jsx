@@ -3,7 +3,6 @@ import { View } from "react-native";
 import OperationNotice from "../../../components/composites/OperationNotice";
 import SwitchRow from "../../../components/composites/SwitchRow";
 import { useOperation } from "../../../store/hooks/useOperation";
-import { styles } from "./styles";
 
 /** Saves `toInput(newValue)` on each press, and shows the new value until the stored one follows. */
 export default function MemberSwitchRow({ operationName, toInput, value, disabled, ...rowProps }) {
@@ -27,7 +26,7 @@ export default function MemberSwitchRow({ operationName, toInput, value, disable
         {...rowProps}
       />
       {operation.error && !operation.blocker ? (
-        <OperationNotice operation={operation} style={styles.rowNotice} />
+        <OperationNotice operation={operation} inset />
       ) : null}
     </View>
   );

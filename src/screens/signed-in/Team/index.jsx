@@ -9,6 +9,7 @@ import Button from "../../../components/primitives/Button";
 import { useAccount } from "../../../store/hooks/useAccount";
 import { useList } from "../../../store/hooks/useList";
 import { useListSelection } from "../../../utils/useListSelection";
+import { useOfflineProps } from "../useOfflineProps";
 import InvitationRow from "./InvitationRow";
 import MemberRow from "./MemberRow";
 import MembershipDetail from "./MembershipDetail";
@@ -17,15 +18,17 @@ import { getInvitationsQuery, getMembersQuery } from "./queries";
 export default function Team({ navigation }) {
   const { userId, businessId, hasPermission } = useAccount();
   const canInvite = hasPermission("manageTeam");
+  const offlineProps = useOfflineProps();
   const members = useList(getMembersQuery(businessId));
   const invitations = useList(getInvitationsQuery(businessId));
   const selection = useListSelection("Member", "membershipId");
   const { select, clearSelection, isSplit } = selection;
   const selectedId = selection.selectedId ?? (isSplit ? userId : null);
 
-  const isAlone =
+  const isOnlyMember =
     members.rows.length === 1 && invitations.status === "ready" && invitations.rows.length === 0;
   const inviteAction = {
+    ...offlineProps,
     label: "Invite someone",
     icon: "person-add-outline",
     onPress: () => navigation.navigate("InviteMember"),
@@ -33,7 +36,7 @@ export default function Team({ navigation }) {
 
   const header = (
     <>
-      {canInvite && !isAlone ? <Button {...inviteAction} /> : null}
+      {canInvite && !isOnlyMember ? <Button {...inviteAction} /> : null}
       {invitations.rows.length > 0 ? (
         <Section title="Invitations">
           <ListPreview
@@ -48,7 +51,7 @@ export default function Team({ navigation }) {
     </>
   );
 
-  const footer = isAlone ? (
+  const footer = isOnlyMember ? (
     <EmptyState
       icon="people-outline"
       title="Work with others?"
