@@ -1,5 +1,8 @@
 import { screen, waitFor } from "@testing-library/react-native";
+import { StyleSheet } from "react-native";
+import { Snackbar } from "react-native-paper";
 import { createFakeServices } from "../../dev/fakes/app/createFakeServices";
+import { FLOATING_ACTION_CLEARANCE } from "../../src/components/composites/Screen/FloatingAction";
 import { backend } from "../support/app/backend";
 import { fillField, pressButton, pressSwitch } from "../support/app/interactions";
 import { renderApp } from "../support/app/renderApp";
@@ -87,6 +90,59 @@ test("clears a schedule error when scheduling is turned off", async () => {
   await pressSwitch("Schedule for later");
 
   expect(screen.queryByText("Check the dates above.")).toBeNull();
+});
+
+test("disables writing and editing offline", async () => {
+  const { owner } = await backend.createEmptyBusinessFixture();
+  await owner.createContentDraft(DEAL);
+  const app = await renderApp({ client: owner, route: "Posts" });
+  const newPostButton = await screen.findByRole("button", { name: "New post" });
+  await pressButton(/1 draft/);
+  const editButton = await screen.findByRole("button", { name: "Edit" });
+
+  await app.setOnline(false);
+
+  expect(newPostButton).toBeDisabled();
+  expect(editButton).toBeDisabled();
+});
+
+test("keeps the snackbar above the New post button", async () => {
+  const { owner } = await backend.createEmptyBusinessFixture();
+  await owner.createContent({ ...DEAL, publishAt: Date.parse("2040-03-09") });
+  await renderApp({ client: owner, route: "Posts", params: { tab: "scheduled" } });
+
+  await pressButton("Publish now");
+
+  await screen.findByText("Published");
+  const { bottom } = StyleSheet.flatten(screen.UNSAFE_getByType(Snackbar).props.wrapperStyle);
+  expect(bottom).toBeGreaterThanOrEqual(FLOATING_ACTION_CLEARANCE);
+});
+
+test("fills the open editor once an item that was not saved has loaded", async () => {
+  const { owner } = await backend.createEmptyBusinessFixture();
+  const { contentId } = await owner.createContentDraft(DEAL);
+  const app = await renderApp({ client: owner, route: "More" });
+  await app.setOnline(false);
+  await app.navigate("Publish", { contentId });
+  await screen.findByText("Not available offline");
+  const closeButton = screen.getByRole("button", { name: "Close" });
+
+  await app.setOnline(true);
+
+  expect(await screen.findByLabelText("Title")).toHaveDisplayValue(DEAL.title);
+  expect(closeButton).toBeOnTheScreen();
+});
+
+test("offers no end date before the start date", async () => {
+  const { owner } = await backend.createEmptyBusinessFixture();
+  await renderApp({ client: owner, route: "Publish" });
+  await pressButton("Start date");
+  await pickValue("date", "2040-01-31");
+  await pressButton("End date");
+
+  await fillField("Picker date", "2040-01-30");
+
+  expect(screen.getByRole("button", { name: "Confirm date" })).toBeDisabled();
 });
 
 test("locks publishing but saves a draft without a subscription", async () => {

@@ -1,7 +1,10 @@
 import { randomInt } from "node:crypto";
 import { publishDueContent } from "sentby-functions/content/jobs.js";
 import { BUSINESS_INPUT } from "../../../test/support/fixtures.js";
-import { PHONE_ONLY, pressButton } from "../sceneHelpers.js";
+import { openOwnBusiness, PHONE_ONLY, pressButton } from "../sceneHelpers.js";
+
+const LONG_TITLE =
+  "Half off whole-house repiping estimates for Laurelhurst and Sellwood homeowners";
 
 async function openEditor({ page, navigate }, tab, title) {
   await navigate("Posts", { tab });
@@ -73,6 +76,20 @@ export default [
       await navigate("Posts", { tab: "scheduled" });
       await waitForIdle();
       await setOffline(true);
+    },
+  },
+  {
+    name: "posts-published",
+    login: null,
+    variants: ["phone-light", "small"],
+    async show(context) {
+      const { page, navigate } = context;
+      await openOwnBusiness(context, { isEmpty: true });
+      await navigate("Publish");
+      await page.getByLabel("Title").fill(LONG_TITLE);
+      await pressButton(page, /^Preview/);
+      await pressButton(page, "Publish");
+      await page.getByText(/^Published today/).waitFor();
     },
   },
   { name: "posts-drafts", variants: PHONE_ONLY, show: ({ navigate }) => navigate("Drafts") },

@@ -20,7 +20,7 @@ function combineDayAndTime(day, time, timeZone, boundary) {
 }
 
 /** The start or end of a deal or event: a date with an optional time, held as one instant. */
-export default function BoundaryField({ boundary, placeholder }) {
+export default function BoundaryField({ boundary, placeholder, minimumDate }) {
   const styles = useThemedStyles(createStyles);
   const { timeZone } = useAccount();
   const { name, label, timePlaceholder } = BOUNDARIES[boundary];
@@ -41,6 +41,7 @@ export default function BoundaryField({ boundary, placeholder }) {
         label={`${label} date`}
         placeholder={placeholder}
         value={value}
+        minimumDate={minimumDate}
         error={error}
         style={styles.dateField}
         onChange={(day) => setValue(day, time)}

@@ -12,6 +12,7 @@ import IconTile from "../../../components/primitives/IconTile";
 import Stack from "../../../components/primitives/Stack";
 import { useAccount } from "../../../store/hooks/useAccount";
 import { useDisclosure } from "../../../utils/useDisclosure";
+import { useLayout } from "../../../utils/useLayout";
 import { useThemedStyles } from "../../../utils/useThemedStyles";
 import HoldNotice from "./HoldNotice";
 import { useContentActions } from "./mutations";
@@ -21,8 +22,9 @@ import { createStyles } from "./styles";
 export default function ContentCard({ row: content, selected, onSelect }) {
   const styles = useThemedStyles(createStyles);
   const { timeZone } = useAccount();
+  const { isNarrow } = useLayout();
   const menu = useDisclosure();
-  const { publishOperation, deleteOperation, publishNow, deleteContent, openEditor } =
+  const { publishOperation, deleteOperation, publishNow, editAction, deleteAction } =
     useContentActions(content);
   // The list says once why actions are disabled, so a card shows only its own refusal.
   const failedOperation = [deleteOperation, publishOperation].find(({ error }) => error);
@@ -30,7 +32,7 @@ export default function ContentCard({ row: content, selected, onSelect }) {
   return (
     <Card padded={false} selected={selected}>
       <ListRow
-        leading={<IconTile size={52} {...CONTENT_TYPE_TILES[content.type]} />}
+        leading={<IconTile size={isNarrow ? 36 : 52} {...CONTENT_TYPE_TILES[content.type]} />}
         overline={formatTypeLine(content, timeZone)}
         title={content.title}
         subtitle={formatStatusLine(content, timeZone)}
@@ -57,7 +59,7 @@ export default function ContentCard({ row: content, selected, onSelect }) {
                 label="Publish now"
                 onPress={publishNow}
               />
-              <Button variant="tonal" label="Edit" onPress={openEditor} />
+              <Button variant="tonal" {...editAction} />
             </ButtonRow>
           ) : null}
         </Stack>
@@ -66,16 +68,10 @@ export default function ContentCard({ row: content, selected, onSelect }) {
         visible={menu.isOpen}
         onClose={menu.close}
         title={content.title}
+        subtitle={editAction.hint}
         actions={[
-          { label: "Edit", icon: "create-outline", onPress: openEditor },
-          {
-            label: "Delete",
-            icon: "trash-outline",
-            destructive: true,
-            disabled: Boolean(deleteOperation.blocker),
-            description: deleteOperation.blocker?.message,
-            onPress: deleteContent,
-          },
+          { ...editAction, icon: "create-outline" },
+          { ...deleteAction, destructive: true },
         ]}
       />
     </Card>

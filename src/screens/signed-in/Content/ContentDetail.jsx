@@ -26,7 +26,7 @@ const STATUS_BADGES = {
 export default function ContentDetail({ content, onDeleted }) {
   const { config, sharing } = useServices();
   const { businessId, timeZone } = useAccount();
-  const { publishOperation, deleteOperation, publishNow, deleteContent, openEditor } =
+  const { publishOperation, deleteOperation, publishNow, editAction, deleteAction } =
     useContentActions(content, { onDeleted });
   const canPublish = isUnpublished(content);
   const shareAction = useDeviceAction(() =>
@@ -60,16 +60,8 @@ export default function ContentDetail({ content, onDeleted }) {
           {content.status === "live" ? (
             <Button icon="share-outline" label="Share link" onPress={() => shareAction.execute()} />
           ) : null}
-          <Button variant="tonal" label="Edit" onPress={openEditor} />
-          <IconButton
-            variant="danger"
-            icon="trash-outline"
-            label="Delete"
-            loading={deleteOperation.isPending}
-            disabled={Boolean(deleteOperation.blocker)}
-            hint={deleteOperation.blocker?.message}
-            onPress={deleteContent}
-          />
+          <Button variant="tonal" {...editAction} />
+          <IconButton variant="danger" loading={deleteOperation.isPending} {...deleteAction} />
         </ButtonRow>
       </Card>
       <Section title={content.status === "live" ? "What customers see" : "Preview"}>

@@ -1,3 +1,4 @@
+import { useState } from "react";
 import { useWatch } from "react-hook-form";
 import {
   MAX_BODY_LENGTH,
@@ -12,6 +13,7 @@ import Card from "../../../components/primitives/Card";
 import Notice from "../../../components/primitives/Notice";
 import { useServices } from "../../../services/ServicesContext";
 import { useAccount } from "../../../store/hooks/useAccount";
+import { formatTimeZone } from "../../../utils/timeZones";
 import BoundaryField from "./BoundaryField";
 import { hasDates } from "./formValues";
 import TypePicker from "./TypePicker";
@@ -37,13 +39,21 @@ function TimeZoneNotice() {
   const { locale } = useServices();
   const { timeZone } = useAccount();
   if (locale.getTimeZone() === timeZone) return null;
-  const cityName = timeZone.split("/").pop().replaceAll("_", " ");
-  return <Notice icon="globe-outline" message={`Times are your business’s: ${cityName} time.`} />;
+  return (
+    <Notice
+      icon="globe-outline"
+      message={`Times are your business’s: ${formatTimeZone(timeZone)}.`}
+    />
+  );
 }
 
 /** A published item keeps its type and has no schedule. */
 export default function ContentFields({ control, isPublished }) {
-  const [type, isScheduled] = useWatch({ control, name: ["type", "isScheduled"] });
+  const [type, isScheduled, startsAt] = useWatch({
+    control,
+    name: ["type", "isScheduled", "startsAt"],
+  });
+  const [now] = useState(Date.now);
   const placeholders = PLACEHOLDERS[type];
   const isScheduleShown = isScheduled && !isPublished;
 
@@ -90,7 +100,11 @@ export default function ContentFields({ control, isPublished }) {
       {hasDates(type) ? (
         <>
           <BoundaryField boundary="start" placeholder={placeholders.start} />
-          <BoundaryField boundary="end" placeholder={placeholders.end} />
+          <BoundaryField
+            boundary="end"
+            placeholder={placeholders.end}
+            minimumDate={Math.max(now, startsAt ?? now)}
+          />
         </>
       ) : null}
       {isPublished ? null : (
@@ -102,7 +116,9 @@ export default function ContentFields({ control, isPublished }) {
           />
         </Card>
       )}
-      {isScheduleShown ? <FormDateTimeField name="publishAt" label="Goes live" /> : null}
+      {isScheduleShown ? (
+        <FormDateTimeField name="publishAt" label="Goes live" minimumDate={now} />
+      ) : null}
       {hasDates(type) || isScheduleShown ? <TimeZoneNotice /> : null}
     </>
   );

@@ -1,4 +1,3 @@
-import { useNavigation } from "@react-navigation/native";
 import ListDetail from "../../../components/composites/ListDetail";
 import OperationNotice from "../../../components/composites/OperationNotice";
 import PagedList from "../../../components/composites/PagedList";
@@ -8,6 +7,7 @@ import { useOperation } from "../../../store/hooks/useOperation";
 import { useListSelection } from "../../../utils/useListSelection";
 import ContentCard from "./ContentCard";
 import ContentDetail from "./ContentDetail";
+import { useNewPostAction } from "./mutations";
 import { getContentQuery } from "./queries";
 
 const EMPTY_STATES = {
@@ -50,7 +50,7 @@ function getListBlocker(blocker) {
 
 /** The items of one `status`, beside the selected item's preview on wide screens. */
 export default function ContentList({ status, header }) {
-  const navigation = useNavigation();
+  const newPostAction = useNewPostAction();
   const { businessId } = useAccount();
   const list = useList(getContentQuery(businessId, status));
   const blocker = getListBlocker(useOperation("publishContent").blocker);
@@ -80,7 +80,7 @@ export default function ContentList({ status, header }) {
         }
         empty={{
           ...EMPTY_STATES[status],
-          action: { label: "Write a post", onPress: () => navigation.navigate("Publish") },
+          action: { ...newPostAction, label: "Write a post", variant: "tonal" },
         }}
       />
     </ListDetail>

@@ -18,7 +18,13 @@ import { DATE_FIELD_NAMES, usePublishForm } from "./usePublishForm";
 // On a narrower screen the full label wraps the footer, leaving little room above the keyboard.
 const MIN_FULL_LABEL_WIDTH = 360;
 
-export default function PublishForm({ content }) {
+function getTitle(content, fallback) {
+  if (content) return `Edit ${CONTENT_TYPE_LABELS[content.type].toLowerCase()}`;
+  return fallback ? "Edit" : "Publish";
+}
+
+/** `fallback` replaces the fields and the footer while the item to edit has not loaded. */
+export default function PublishForm({ content, fallback }) {
   const { form, action, validateForm, draftOperation, saveDraft } = usePublishForm(content);
   const preview = useDisclosure();
   const { width } = useLayout();
@@ -71,14 +77,16 @@ export default function PublishForm({ content }) {
 
   return (
     <Screen
-      title={content ? `Edit ${CONTENT_TYPE_LABELS[content.type].toLowerCase()}` : "Publish"}
+      title={getTitle(content, fallback)}
       width="form"
       backIcon="close"
-      footer={footer}
+      footer={fallback ? null : footer}
     >
-      <Form form={form}>
-        <ContentFields control={form.control} isPublished={isPublished} />
-      </Form>
+      {fallback ?? (
+        <Form form={form}>
+          <ContentFields control={form.control} isPublished={isPublished} />
+        </Form>
+      )}
       {preview.isOpen ? (
         <PreviewSheet form={form} content={content} action={action} onClose={preview.close} />
       ) : null}

@@ -3,10 +3,13 @@ import { formatCount } from "sentby-functions/contracts/formatting.js";
 import ListRow from "../../../components/composites/ListRow";
 import Screen from "../../../components/composites/Screen";
 import SegmentedControl from "../../../components/composites/SegmentedControl";
+import Button from "../../../components/primitives/Button";
 import Card from "../../../components/primitives/Card";
 import Icon from "../../../components/primitives/Icon";
 import { useSummary } from "../../../store/hooks/useSummary";
+import { useLayout } from "../../../utils/useLayout";
 import ContentList from "./ContentList";
+import { useNewPostAction } from "./mutations";
 
 export default function Posts({ navigation, route }) {
   const { contentCounts = {} } = useSummary().data;
@@ -14,9 +17,13 @@ export default function Posts({ navigation, route }) {
     contentCounts.live > 0 && !contentCounts.scheduled ? "live" : "scheduled",
   );
   const status = route.params?.tab ?? initialStatus;
+  const { isSplit } = useLayout();
+  const newPostAction = { ...useNewPostAction(), label: "New post", icon: "add" };
 
   const header = (
     <>
+      {/* In a split layout, a floating button would cover the preview. */}
+      {isSplit ? <Button {...newPostAction} /> : null}
       <SegmentedControl
         label="Status"
         value={status}
@@ -45,11 +52,7 @@ export default function Posts({ navigation, route }) {
       title="Posts"
       scroll={false}
       width="full"
-      floatingAction={{
-        label: "New post",
-        icon: "add",
-        onPress: () => navigation.navigate("Publish"),
-      }}
+      floatingAction={isSplit ? undefined : newPostAction}
     >
       <ContentList status={status} header={header} />
     </Screen>

@@ -1,6 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { useConfirmedOperation } from "../../../components/composites/DialogHost/useConfirmedOperation";
 import { useOperation } from "../../../store/hooks/useOperation";
+import { useOfflineProps } from "../useOfflineProps";
 
 function getDeletionMessage({ type, status }) {
   if (status === "draft") return "This draft will be gone for good.";
@@ -10,11 +11,20 @@ function getDeletionMessage({ type, status }) {
     : "Customers won’t see it anymore, and it can’t be brought back.";
 }
 
+/** Returns Button props. Without the permission the form still opens, and says what is missing. */
+export function useNewPostAction() {
+  const navigation = useNavigation();
+  return { ...useOfflineProps(), onPress: () => navigation.navigate("Publish") };
+}
+
 export function useContentActions(content, { onDeleted } = {}) {
   const navigation = useNavigation();
   const publishOperation = useOperation("publishContent");
   const deleteOperation = useConfirmedOperation("deleteContent");
   const contentId = content.id;
+  // Editing needs the same permission as deleting, and a draft needs no subscription either.
+  const { blocker } = deleteOperation;
+  const blockerProps = { disabled: Boolean(blocker), hint: blocker?.message };
 
   function deleteContent() {
     const dialog = {
@@ -33,8 +43,17 @@ export function useContentActions(content, { onDeleted } = {}) {
   return {
     publishOperation,
     deleteOperation,
-    deleteContent,
+    deleteAction: {
+      ...blockerProps,
+      label: "Delete",
+      icon: "trash-outline",
+      onPress: deleteContent,
+    },
     publishNow: () => publishOperation.execute({ contentId }, { successMessage: "Published" }),
-    openEditor: () => navigation.navigate("Publish", { contentId }),
+    editAction: {
+      ...blockerProps,
+      label: "Edit",
+      onPress: () => navigation.navigate("Publish", { contentId }),
+    },
   };
 }

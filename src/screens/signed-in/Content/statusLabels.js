@@ -47,7 +47,7 @@ export function formatStatusLine(content, timeZone, now = Date.now()) {
   }
   const dealDates = type === "deal" ? formatContentDates(content, timeZone, now) : null;
   return joinLabels(
-    dealDates ?? `Live since ${formatDay(publishAt, timeZone, now)}`,
+    dealDates ?? `Published ${formatDay(publishAt, timeZone, now)}`,
     formatUsage(content),
   );
 }

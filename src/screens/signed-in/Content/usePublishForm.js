@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import { useEffect } from "react";
+import { useEffect, useLayoutEffect } from "react";
 import { useWatch } from "react-hook-form";
 import { findDateOrderError, findScheduleError } from "sentby-functions/contracts/content.js";
 import { operationContracts } from "sentby-functions/contracts/operationContracts.js";
@@ -53,6 +53,12 @@ export function usePublishForm(content) {
     defaultValues: buildFormValues(content),
     toInput: toEditInput,
   });
+  // An item that was not saved on the device loads after the form has read its default values.
+  const { clearErrors, reset } = form;
+  useLayoutEffect(() => {
+    reset(buildFormValues(content));
+  }, [reset, content]);
+
   const [type, isScheduled, startsAt, endsAt, publishAt] = useWatch({
     control: form.control,
     name: ["type", "isScheduled", ...DATE_FIELD_NAMES],
@@ -60,7 +66,6 @@ export function usePublishForm(content) {
   const action = getAction(content, { isScheduled, publishAt });
 
   // The date rules span several fields, so a change in any of them outdates every date error.
-  const { clearErrors } = form;
   useEffect(() => {
     clearErrors(DATE_FIELD_NAMES);
   }, [clearErrors, type, isScheduled, startsAt, endsAt, publishAt]);
