@@ -3,7 +3,7 @@ import { Text as SvgText } from "react-native-svg";
 import { mapWeekdays } from "sentby-functions/contracts/openingHours.js";
 import { listMonths } from "../../src/screens/signed-in/Insights/monthlySeries";
 import { backend } from "../support/app/backend";
-import { fillField, pressButton } from "../support/app/interactions";
+import { fillField, pressButton, pressSwitch } from "../support/app/interactions";
 import { renderApp } from "../support/app/renderApp";
 
 async function pickTime(fieldName, time) {
@@ -52,6 +52,18 @@ describe("Business profile", () => {
     expect(await screen.findByText(/^Paste the review link/)).toBeOnTheScreen();
   });
 
+  test("disables every editor offline", async () => {
+    const { owner } = await backend.createEmptyBusinessFixture();
+    const app = await renderApp({ client: owner, route: "BusinessProfile" });
+    await screen.findByRole("button", { name: "Edit profile" });
+
+    await app.setOnline(false);
+
+    for (const name of ["Edit profile", "Add hours", /Google review link/, "Delete business"]) {
+      expect(screen.getByRole("button", { name })).toBeDisabled();
+    }
+  });
+
   test("lets a pro share the page but not edit it", async () => {
     const { businessId, addMember } = await backend.createEmptyBusinessFixture();
     const { services } = await renderApp({ client: await addMember(), route: "BusinessProfile" });
@@ -73,7 +85,7 @@ describe("Hours", () => {
     const { owner, getBusiness } = await backend.createEmptyBusinessFixture();
     await renderApp({ client: owner, route: "OpeningHours" });
     await pickTime(/^Closes/, "02:00");
-    await userEvent.press(await screen.findByRole("switch", { name: "Open on Friday" }));
+    await pressSwitch("Open on Friday");
     await pressButton("Copy");
     await pressButton("Every day you’re open");
 
@@ -84,6 +96,17 @@ describe("Hours", () => {
       thursday: [{ opensAt: "09:00", closesAt: "02:00" }],
       friday: [],
     });
+  });
+
+  test("restores a day's hours when it is turned on again", async () => {
+    const { owner } = await backend.createEmptyBusinessFixture();
+    await renderApp({ client: owner, route: "OpeningHours" });
+    await pickTime(/^Closes/, "19:00");
+    await pressSwitch("Open on Monday");
+
+    await pressSwitch("Open on Monday");
+
+    expect(screen.getByRole("button", { name: /^Closes, 7:00\sPM/ })).toBeOnTheScreen();
   });
 
   test("explains an overlap as soon as it is made", async () => {

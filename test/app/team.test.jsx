@@ -155,6 +155,21 @@ describe("deletion", () => {
     expect(await getBusiness()).toBeNull();
   });
 
+  test.each([
+    ["past_due", 1],
+    ["canceled", 0],
+  ])(
+    "with a %s plan, shows %i reminders to cancel it",
+    async (subscriptionStatus, expectedCount) => {
+      const { owner } = await backend.createEmptyBusinessFixture({ subscriptionStatus });
+
+      await renderApp({ client: owner, route: "DeleteBusiness" });
+
+      await screen.findByText("Everything is deleted");
+      expect(screen.queryAllByText("Cancel your plan first")).toHaveLength(expectedCount);
+    },
+  );
+
   test("keeps a last owner from deleting the account", async () => {
     const { owner } = await backend.createEmptyBusinessFixture();
 

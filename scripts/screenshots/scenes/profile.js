@@ -31,6 +31,13 @@ export default [
     variants: ["phone-light", "tablet"],
   }),
   createScene("profile-read-only", "BusinessProfile", { login: "fieldPro", variants: PHONE_ONLY }),
+  createScene("profile-offline", "BusinessProfile", {
+    variants: PHONE_ONLY,
+    async act({ page, setOffline }) {
+      await setOffline(true);
+      await scrollTo(page, "Hours");
+    },
+  }),
   createScene("profile-google-link-refused", "BusinessProfile", {
     variants: PHONE_ONLY,
     async act({ page }) {

@@ -5,12 +5,15 @@ import FormSubmitButton from "../../../components/composites/FormSubmitButton";
 import FormTextField from "../../../components/composites/FormTextField";
 import Screen from "../../../components/composites/Screen";
 import Section from "../../../components/composites/Section";
+import Button from "../../../components/primitives/Button";
 import Notice from "../../../components/primitives/Notice";
 import { useAccount } from "../../../store/hooks/useAccount";
 import { useOperation } from "../../../store/hooks/useOperation";
 import { forgetBusiness } from "../../../store/sessionSlice";
 import { useOperationForm } from "../../../utils/useOperationForm";
 import ConsequenceList from "./ConsequenceList";
+
+const STATUSES_WITHOUT_PLAN = ["none", "canceled"];
 
 const CONSEQUENCES = [
   {
@@ -52,15 +55,26 @@ export default function DeleteBusiness({ navigation }) {
         <FormSubmitButton form={form} variant="destructive" label="Delete business forever" />
       }
     >
-      <Notice
-        tone="warning"
-        icon="card-outline"
-        title="Cancel your plan first"
-        message="Deleting the business doesn’t cancel its plan. If it has one, you’ll be charged until you cancel."
-        action={{ label: "View subscription", onPress: () => navigation.navigate("Subscription") }}
-      />
+      {STATUSES_WITHOUT_PLAN.includes(business.subscriptionStatus) ? null : (
+        <Notice
+          tone="warning"
+          icon="card-outline"
+          title="Cancel your plan first"
+          message="Deleting the business doesn’t cancel its plan. You’ll be charged until you cancel."
+          action={{
+            label: "View subscription",
+            onPress: () => navigation.navigate("Subscription"),
+          }}
+        />
+      )}
       <Section title="This can’t be undone">
         <ConsequenceList consequences={CONSEQUENCES} />
+        <Button
+          variant="tonal"
+          icon="share-outline"
+          label="Export your data first"
+          onPress={() => navigation.navigate("ExportData")}
+        />
       </Section>
       <Form form={form} confirmDiscard={false}>
         <FormTextField

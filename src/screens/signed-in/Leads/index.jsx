@@ -4,12 +4,14 @@ import Screen from "../../../components/composites/Screen";
 import Section from "../../../components/composites/Section";
 import { useAccount } from "../../../store/hooks/useAccount";
 import { useList } from "../../../store/hooks/useList";
+import { useOfflineProps } from "../useOfflineProps";
 import LeadCard from "./LeadCard";
 import { getPendingLeadsQuery } from "./queries";
 
 export default function Leads() {
   const navigation = useNavigation();
   const { businessId } = useAccount();
+  const offlineProps = useOfflineProps();
   const list = useList(getPendingLeadsQuery(businessId));
 
   const header = (
@@ -22,7 +24,11 @@ export default function Leads() {
     icon: "gift-outline",
     title: "Nobody is waiting",
     message: "After a review, customers can share a link. Friends who use it will show up here.",
-    action: { label: "Request a review", onPress: () => navigation.navigate("RequestReview") },
+    action: {
+      ...offlineProps,
+      label: "Request a review",
+      onPress: () => navigation.navigate("RequestReview"),
+    },
   };
 
   return (

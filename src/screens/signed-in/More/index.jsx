@@ -1,4 +1,6 @@
+import { useNavigation } from "@react-navigation/native";
 import { formatCount } from "sentby-functions/contracts/formatting.js";
+import Columns from "../../../components/composites/Columns";
 import ListCard from "../../../components/composites/ListCard";
 import ListRow from "../../../components/composites/ListRow";
 import Screen from "../../../components/composites/Screen";
@@ -59,36 +61,56 @@ function listMenuGroups({ summary, hasActiveSubscription }) {
       {
         routeName: "Subscription",
         title: "Subscription",
+        subtitle: "Your plan and billing",
         icon: "card-outline",
         tone: "neutral",
         badgeLabel: !hasActiveSubscription && "Not active",
       },
-      { routeName: "Settings", title: "Settings", icon: "settings-outline", tone: "neutral" },
+      {
+        routeName: "Settings",
+        title: "Settings",
+        subtitle: "Sign-in, notifications, appearance",
+        icon: "settings-outline",
+        tone: "neutral",
+      },
     ],
   ];
 }
 
-export default function More({ navigation }) {
+function MenuCard({ items }) {
+  const navigation = useNavigation();
+  return (
+    <ListCard>
+      {items.map(({ routeName, title, subtitle, icon, tone, badgeLabel }) => (
+        <ListRow
+          key={routeName}
+          leading={<IconTile icon={icon} tone={tone} />}
+          title={title}
+          subtitle={subtitle}
+          trailing={badgeLabel ? <Badge label={badgeLabel} tone="warning" /> : null}
+          chevron
+          onPress={() => navigation.navigate(routeName)}
+        />
+      ))}
+    </ListCard>
+  );
+}
+
+export default function More() {
   const { hasActiveSubscription } = useAccount();
   const { data: summary } = useSummary();
+  const [customerItems, businessItems, accountItems] = listMenuGroups({
+    summary,
+    hasActiveSubscription,
+  });
 
   return (
-    <Screen title="More" width="form">
-      {listMenuGroups({ summary, hasActiveSubscription }).map((items) => (
-        <ListCard key={items[0].routeName}>
-          {items.map(({ routeName, title, subtitle, icon, tone, badgeLabel }) => (
-            <ListRow
-              key={routeName}
-              leading={<IconTile icon={icon} tone={tone} />}
-              title={title}
-              subtitle={subtitle}
-              trailing={badgeLabel ? <Badge label={badgeLabel} tone="warning" /> : null}
-              chevron
-              onPress={() => navigation.navigate(routeName)}
-            />
-          ))}
-        </ListCard>
-      ))}
+    <Screen title="More" width="full">
+      <Columns>
+        <MenuCard items={customerItems} />
+        <MenuCard items={businessItems} />
+      </Columns>
+      <MenuCard items={accountItems} />
     </Screen>
   );
 }

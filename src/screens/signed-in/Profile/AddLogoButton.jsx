@@ -8,25 +8,26 @@ import { useDeviceAction } from "../../../store/hooks/useDeviceAction";
 /** Saves the picked image at once, so that Home's logo step takes a single tap. */
 export default function AddLogoButton() {
   const { imagePicker } = useServices();
-  const update = useOperation("updateBusinessProfile");
+  const updateOperation = useOperation("updateBusinessProfile");
   const pickAction = useDeviceAction(async () => {
     const image = await imagePicker.pickImage({
       maxDimension: SQUARE_IMAGE_DIMENSION,
       isSquare: true,
     });
-    if (image) await update.execute({ logoBase64: image.base64 }, { successMessage: "Logo added" });
+    if (image)
+      await updateOperation.execute({ logoBase64: image.base64 }, { successMessage: "Logo added" });
   });
 
   return (
     <>
       <OperationButton
-        operation={update}
+        operation={updateOperation}
         variant="tonal"
         icon="image-outline"
         label="Add your logo"
         onPress={() => pickAction.execute()}
       />
-      <OperationNotice operations={[update, pickAction]} />
+      <OperationNotice hideOffline operations={[updateOperation, pickAction]} />
     </>
   );
 }

@@ -7,6 +7,7 @@ import Section from "../../../components/composites/Section";
 import IconTile from "../../../components/primitives/IconTile";
 import { formatDistance } from "../../../utils/distances";
 import { formatTimeZone } from "../../../utils/timeZones";
+import { useOfflineProps } from "../useOfflineProps";
 
 function listDetails({ phone, website, address, serviceArea, townName, timeZone, countryCode }) {
   const radiusText = formatDistance(serviceArea.radiusKm, countryCode);
@@ -25,10 +26,14 @@ function listDetails({ phone, website, address, serviceArea, townName, timeZone,
 
 export default function DetailsSection({ business, canEdit }) {
   const navigation = useNavigation();
+  const offlineProps = useOfflineProps();
   const openEditor = canEdit ? () => navigation.navigate("EditProfile") : undefined;
 
   return (
-    <Section title="Details" action={canEdit && { label: "Edit profile", onPress: openEditor }}>
+    <Section
+      title="Details"
+      action={canEdit && { ...offlineProps, label: "Edit profile", onPress: openEditor }}
+    >
       <ListCard>
         {listDetails(business).map(({ label, icon, text }) => (
           <ListRow
@@ -39,6 +44,7 @@ export default function DetailsSection({ business, canEdit }) {
             title={text ?? "Not added"}
             titleTone={text ? undefined : "secondary"}
             onPress={openEditor}
+            {...offlineProps}
           />
         ))}
       </ListCard>

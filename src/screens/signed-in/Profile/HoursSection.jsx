@@ -6,8 +6,9 @@ import Section from "../../../components/composites/Section";
 import Card from "../../../components/primitives/Card";
 import Row from "../../../components/primitives/Row";
 import Text from "../../../components/primitives/Text";
+import { useOfflineProps } from "../useOfflineProps";
 
-function DayRow({ name, shiftTexts, isToday }) {
+function DayHours({ name, shiftTexts, isToday }) {
   const textProps = isToday ? { variant: "strong", tone: "primary" } : {};
   return (
     <Row accessible wrap align="flex-start" justify="space-between">
@@ -22,7 +23,7 @@ function DayRow({ name, shiftTexts, isToday }) {
 export default function HoursSection({ business, canEdit }) {
   const navigation = useNavigation();
   const [now] = useState(Date.now);
-  const openEditor = () => navigation.navigate("OpeningHours");
+  const editAction = { ...useOfflineProps(), onPress: () => navigation.navigate("OpeningHours") };
 
   if (!business.openingHours) {
     return (
@@ -31,18 +32,16 @@ export default function HoursSection({ business, canEdit }) {
           icon="time-outline"
           title="No hours yet"
           message="With hours, your page tells customers when you’re open."
-          action={
-            canEdit ? { label: "Add hours", variant: "tonal", onPress: openEditor } : undefined
-          }
+          action={canEdit ? { ...editAction, label: "Add hours", variant: "tonal" } : undefined}
         />
       </Section>
     );
   }
   return (
-    <Section title="Hours" action={canEdit && { label: "Edit hours", onPress: openEditor }}>
+    <Section title="Hours" action={canEdit && { ...editAction, label: "Edit hours" }}>
       <Card>
         {listDayRows(business, now).map((day) => (
-          <DayRow key={day.weekday} {...day} />
+          <DayHours key={day.weekday} {...day} />
         ))}
       </Card>
     </Section>

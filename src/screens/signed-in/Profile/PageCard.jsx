@@ -10,6 +10,7 @@ import Stack from "../../../components/primitives/Stack";
 import Text from "../../../components/primitives/Text";
 import { useServices } from "../../../services/ServicesContext";
 import { useDeviceAction } from "../../../store/hooks/useDeviceAction";
+import { useLayout } from "../../../utils/useLayout";
 import { useOpenPage } from "../../../utils/useOpenPage";
 import AddLogoButton from "./AddLogoButton";
 
@@ -17,14 +18,15 @@ export default function PageCard({ business, canEdit }) {
   const { config, sharing } = useServices();
   const pageUrl = getPublicPageUrl(config.pagesBaseUrl, business.id);
   const shareAction = useDeviceAction(() => sharing.shareUrl(pageUrl));
+  const { isNarrow } = useLayout();
   const openPage = useOpenPage();
 
   return (
     <Card>
       <Row>
-        <Avatar square size={64} name={business.name} imageUrl={business.logoUrl} />
+        <Avatar square size={isNarrow ? 52 : 64} name={business.name} imageUrl={business.logoUrl} />
         <Stack fill gap="none">
-          <Text variant="title" role="heading">
+          <Text variant={isNarrow ? "section" : "title"} role="heading">
             {business.name}
           </Text>
           <Text variant="caption" tone="secondary">
@@ -33,17 +35,19 @@ export default function PageCard({ business, canEdit }) {
         </Stack>
       </Row>
       {business.description ? <Text>{business.description}</Text> : null}
-      <ButtonRow equal>
-        <Button label="Share page" icon="share-outline" onPress={() => shareAction.execute()} />
-        <Button
-          variant="tonal"
-          label="View page"
-          icon="open-outline"
-          onPress={() => openPage(pageUrl)}
-        />
-      </ButtonRow>
-      <OperationNotice operation={shareAction} />
-      {canEdit && !business.logoUrl ? <AddLogoButton /> : null}
+      <Stack gap="sm">
+        <ButtonRow equal>
+          <Button label="Share page" icon="share-outline" onPress={() => shareAction.execute()} />
+          <Button
+            variant="tonal"
+            label="View page"
+            icon="open-outline"
+            onPress={() => openPage(pageUrl)}
+          />
+        </ButtonRow>
+        <OperationNotice operation={shareAction} />
+        {canEdit && !business.logoUrl ? <AddLogoButton /> : null}
+      </Stack>
     </Card>
   );
 }

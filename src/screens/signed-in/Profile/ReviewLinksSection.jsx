@@ -5,10 +5,12 @@ import Badge from "../../../components/primitives/Badge";
 import IconTile from "../../../components/primitives/IconTile";
 import { useDisclosure } from "../../../utils/useDisclosure";
 import ShareReviewsSheet from "../Reviews/ShareReviewsSheet";
+import { useOfflineProps } from "../useOfflineProps";
 import GoogleLinkSheet from "./GoogleLinkSheet";
 
 export default function ReviewLinksSection({ business, canEdit }) {
   const { googleReviewUrl } = business;
+  const offlineProps = useOfflineProps();
   const googleSheet = useDisclosure();
   const widgetSheet = useDisclosure();
 
@@ -22,6 +24,7 @@ export default function ReviewLinksSection({ business, canEdit }) {
           trailing={googleReviewUrl ? <Badge label="On" tone="success" /> : null}
           chevron={canEdit}
           onPress={canEdit ? googleSheet.open : undefined}
+          {...offlineProps}
         />
         <ListRow
           chevron

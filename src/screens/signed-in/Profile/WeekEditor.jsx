@@ -11,6 +11,8 @@ import { copyShifts, DEFAULT_SHIFT, WORKWEEK } from "./hoursEdits";
 export default function WeekEditor({ openingHours, onChange }) {
   const [expandedWeekday, setExpandedWeekday] = useState(WEEKDAYS[0]);
   const [copiedWeekday, setCopiedWeekday] = useState(null);
+  // The shifts that each day had when it was turned off, which turning it on again restores.
+  const [previousHours, setPreviousHours] = useState({});
   const overlap = findOverlap(openingHours);
   const openWeekdays = WEEKDAYS.filter((weekday) => openingHours[weekday].length > 0);
 
@@ -21,8 +23,9 @@ export default function WeekEditor({ openingHours, onChange }) {
     const setShifts = (newShifts) => onChange({ ...openingHours, [weekday]: newShifts });
 
     function setIsOpen(shouldOpen) {
-      setShifts(shouldOpen ? [DEFAULT_SHIFT] : []);
+      setShifts(shouldOpen ? (previousHours[weekday] ?? [DEFAULT_SHIFT]) : []);
       if (shouldOpen) setExpandedWeekday(weekday);
+      else setPreviousHours({ ...previousHours, [weekday]: shifts });
     }
 
     return (

@@ -4,12 +4,14 @@ import Button from "../../../components/primitives/Button";
 import Notice from "../../../components/primitives/Notice";
 import Stack from "../../../components/primitives/Stack";
 import { useAccount } from "../../../store/hooks/useAccount";
+import { useOfflineProps } from "../useOfflineProps";
 import DetailsSection from "./DetailsSection";
 import HoursSection from "./HoursSection";
 import PageCard from "./PageCard";
 import ReviewLinksSection from "./ReviewLinksSection";
 
 export default function BusinessProfile({ navigation }) {
+  const offlineProps = useOfflineProps();
   const { business, isOwner } = useAccount();
 
   return (
@@ -34,6 +36,7 @@ export default function BusinessProfile({ navigation }) {
               variant="danger"
               label="Delete business"
               onPress={() => navigation.navigate("DeleteBusiness")}
+              {...offlineProps}
             />
           ) : null}
         </Stack>

@@ -3,5 +3,5 @@ import Notice from "../../../components/primitives/Notice";
 
 export default function LookupProgress({ operation }) {
   if (operation.isPending) return <Notice icon="search-outline" message="Checking the code…" />;
-  return <OperationNotice operation={operation} />;
+  return <OperationNotice hideOffline operation={operation} />;
 }

@@ -5,6 +5,7 @@ import Text from "../../../components/primitives/Text";
 import { useAccount } from "../../../store/hooks/useAccount";
 import { useDocument } from "../../../store/hooks/useDocument";
 import { getRecordPath } from "../../../store/queries";
+import { spacing } from "../../../utils/theme";
 import { useLayout } from "../../../utils/useLayout";
 import RedemptionActions from "./RedemptionActions";
 import { describeDealUsage } from "./redemptionLabels";
@@ -15,7 +16,9 @@ export default function PendingRedemption({ redemption, showsTerms = false, onDe
   const { isLargeText, isNarrow } = useLayout();
   const isStacked = isLargeText || isNarrow;
   const { data: deal } = useDocument(getRecordPath(businessId, "content", redemption.contentId));
-  const codeBadge = <Badge label={redemption.code} />;
+  const codeBadge = (
+    <Badge label={redemption.code} style={isStacked && { marginTop: spacing.xs }} />
+  );
 
   return (
     <Stack>
@@ -25,8 +28,9 @@ export default function PendingRedemption({ redemption, showsTerms = false, onDe
         contentTitle={deal?.title ?? redemption.contentTitle}
         detail={deal && describeDealUsage(deal, timeZone)}
         action={isStacked ? null : codeBadge}
-      />
-      {isStacked ? codeBadge : null}
+      >
+        {isStacked ? codeBadge : null}
+      </RedemptionSummary>
       {showsTerms && deal?.dealTerms ? (
         <Text>
           <Strong>Terms:</Strong> {deal.dealTerms}

@@ -2,7 +2,13 @@ import ListRow from "../../../components/composites/ListRow";
 import Avatar from "../../../components/primitives/Avatar";
 import Text from "../../../components/primitives/Text";
 
-export default function RedemptionSummary({ customerName, contentTitle, detail, ...rowProps }) {
+export default function RedemptionSummary({
+  customerName,
+  contentTitle,
+  detail,
+  children,
+  ...rowProps
+}) {
   const captions = (
     <>
       <Text variant="caption" tone="secondary">
@@ -13,6 +19,7 @@ export default function RedemptionSummary({ customerName, contentTitle, detail, 
           {detail}
         </Text>
       ) : null}
+      {children}
     </>
   );
   return (

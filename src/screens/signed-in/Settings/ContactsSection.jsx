@@ -5,10 +5,12 @@ import ListRow from "../../../components/composites/ListRow";
 import Section from "../../../components/composites/Section";
 import IconTile from "../../../components/primitives/IconTile";
 import { useAccount } from "../../../store/hooks/useAccount";
+import { useOfflineProps } from "../useOfflineProps";
 import { CONTACT_TYPES } from "./contactTypes";
 
 export default function ContactsSection() {
   const navigation = useNavigation();
+  const offlineProps = useOfflineProps();
   const { user, countryCode } = useAccount();
   return (
     <Section title="How you sign in">
@@ -30,6 +32,7 @@ export default function ContactsSection() {
               titleTone="primary"
               subtitle="A second way to sign in"
               onPress={() => navigation.navigate("AddContact")}
+              {...offlineProps}
             />
           ),
         )}

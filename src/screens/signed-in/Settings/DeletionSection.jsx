@@ -3,9 +3,11 @@ import ListCard from "../../../components/composites/ListCard";
 import ListRow from "../../../components/composites/ListRow";
 import IconTile from "../../../components/primitives/IconTile";
 import { useAccount } from "../../../store/hooks/useAccount";
+import { useOfflineProps } from "../useOfflineProps";
 
 export default function DeletionSection() {
   const navigation = useNavigation();
+  const offlineProps = useOfflineProps();
   const { business, isOwner } = useAccount();
 
   return (
@@ -17,6 +19,7 @@ export default function DeletionSection() {
           title={`Delete ${business.name}`}
           titleTone="error"
           onPress={() => navigation.navigate("DeleteBusiness")}
+          {...offlineProps}
         />
       ) : null}
       <ListRow
@@ -25,6 +28,7 @@ export default function DeletionSection() {
         title="Delete account"
         titleTone="error"
         onPress={() => navigation.navigate("DeleteAccount")}
+        {...offlineProps}
       />
     </ListCard>
   );

@@ -10,6 +10,7 @@ import { useAccount } from "../../../store/hooks/useAccount";
 import { setAppearance } from "../../../store/preferencesSlice";
 import { useDisclosure } from "../../../utils/useDisclosure";
 import SignOutButton from "../Accounts/SignOutButton";
+import { useOfflineProps } from "../useOfflineProps";
 import AboutSection from "./AboutSection";
 import ContactsSection from "./ContactsSection";
 import DeletionSection from "./DeletionSection";
@@ -26,6 +27,7 @@ export default function Settings({ navigation }) {
   const { user } = useAccount();
   const { displayName } = user;
   const appearance = useSelector(({ preferences }) => preferences.appearance);
+  const offlineProps = useOfflineProps();
   const nameSheet = useDisclosure();
 
   return (
@@ -37,6 +39,7 @@ export default function Settings({ navigation }) {
           title={displayName}
           subtitle="Change your name"
           onPress={nameSheet.open}
+          {...offlineProps}
         />
         <ListRow
           chevron
