@@ -229,6 +229,17 @@ test("starts a new customer from the searched phone number", async () => {
   expect(await screen.findByLabelText(/^Mobile number/)).toHaveDisplayValue("(503) 555-0177");
 });
 
+test("shows no referral count offline when the customer's tally was never saved", async () => {
+  const { owner } = await createFixture();
+  const app = await renderApp({ client: owner, route: "Customers" });
+  await screen.findByText("Ben Carter");
+  await app.setOnline(false);
+
+  await pressButton(/Ben Carter/);
+
+  expect(await screen.findByLabelText("– referrals")).toBeOnTheScreen();
+});
+
 test("disables Match and Record an answer while offline", async () => {
   const { owner } = await createFixture("my neighbor ben");
   const app = await renderApp({ client: owner, route: "Referrals" });

@@ -1,4 +1,6 @@
-import { screen, userEvent, waitFor } from "@testing-library/react-native";
+import { act, screen, userEvent, waitFor } from "@testing-library/react-native";
+import { setAppearance } from "../../src/store/preferencesSlice";
+import { lightTheme } from "../../src/utils/theme";
 import { backend } from "../support/app/backend";
 import { pressButton } from "../support/app/interactions";
 import { renderApp, TABLET_WINDOW } from "../support/app/renderApp";
@@ -147,6 +149,17 @@ test("shares an approved review as an image that has the author's public name", 
 
   await waitFor(() => expect(services.sharing.calls).toMatchObject([{ mimeType: "image/png" }]));
   expect(screen.getByText("Dana R.")).toBeOnTheScreen();
+});
+
+test("draws a shared review in the light theme while the app is dark", async () => {
+  const { store } = await renderDetail(await createReviewFixture({ isApproved: true }));
+  await act(async () => store.dispatch(setAppearance("dark")));
+
+  await pressButton("Share");
+
+  expect(await screen.findByText("Dana R.")).toHaveStyle({
+    color: lightTheme.colors.textSecondary,
+  });
 });
 
 test("shares the widget's embed code", async () => {

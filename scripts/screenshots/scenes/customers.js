@@ -85,6 +85,26 @@ const phoneScenes = [
       await context.navigate("Referrals");
     },
   },
+  {
+    name: "customer-long-name",
+    login: null,
+    variants: ["small"],
+    async show(context) {
+      const { owner } = await openOwnBusiness(context, { isEmpty: true });
+      await context.navigate("Customer", await owner.createCustomer({ name: LONG_NAME }));
+    },
+  },
+  {
+    name: "customer-offline",
+    login: null,
+    async show(context) {
+      await openOwnBusiness(context);
+      await context.navigate("Customers");
+      await context.waitForIdle();
+      await context.setOffline(true);
+      await pressButton(context.page, /Alex Moreno/);
+    },
+  },
   { name: "customers-empty", login: "newOwner", show: ({ navigate }) => navigate("Customers") },
   {
     name: "customers-actions",

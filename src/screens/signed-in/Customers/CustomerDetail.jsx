@@ -17,7 +17,9 @@ import { useEraseCustomer } from "./useEraseCustomer";
 export default function CustomerDetail({ customerId }) {
   const { businessId } = useAccount();
   const customerQuery = useDocument(getCustomerPath(businessId, customerId));
-  const { data: tally } = useDocument(getTallyPath(businessId, customerId));
+  const { data: tally, status: tallyStatus } = useDocument(getTallyPath(businessId, customerId));
+  // A missing tally means no referrals, but one that was not loaded says nothing.
+  const referralCount = tallyStatus === "ready" ? (tally?.allTimeCount ?? 0) : null;
   // The page changes as soon as an erasure starts, so its progress is kept above both versions.
   const erasure = useEraseCustomer(customerId);
 
@@ -26,14 +28,19 @@ export default function CustomerDetail({ customerId }) {
     if (customer.erased) return <ErasedCustomer customer={customer} erasure={erasure} />;
     return (
       <>
-        <CustomerSummary customer={customer} tally={tally} erasure={erasure} />
+        <CustomerSummary
+          customer={customer}
+          tally={tally}
+          referralCount={referralCount}
+          erasure={erasure}
+        />
         {erasure.error ? <OperationNotice operation={erasure} /> : null}
         <ContactCard customer={customer} />
         <SentByCard customer={customer} />
         <CustomerHistory
           customerId={customerId}
           firstName={getFirstName(customer.name)}
-          referralCount={tally?.allTimeCount ?? 0}
+          referralCount={referralCount}
         />
       </>
     );

@@ -40,6 +40,8 @@ const SECTIONS = [
   },
 ];
 
+const UNAVAILABLE_STATE = { icon: "cloud-offline-outline", text: "Not available offline" };
+
 function EmptyHistory({ icon, text }) {
   return (
     <Card>
@@ -52,6 +54,8 @@ function EmptyHistory({ icon, text }) {
 }
 
 function HistoryRows({ list, empty, ...previewProps }) {
+  // The full-size offline state would fill the page with a copy for each section.
+  if (list.status === "unavailable") return <EmptyHistory {...UNAVAILABLE_STATE} />;
   return (
     <ListPreview
       list={list}
@@ -88,7 +92,7 @@ function ReferralsSection({ customerId, firstName, referralCount }) {
   const query = getReferrerAnswersQuery(businessId, customerId);
   const list = useList({ ...query, pageSize: HISTORY_PAGE_SIZE });
   const seeAllAction = {
-    label: `See all ${referralCount}`,
+    label: referralCount ? `See all ${referralCount}` : "See all",
     onPress: () => navigation.push("ReferrerAnswers", { referrerKey: customerId }),
   };
   return (

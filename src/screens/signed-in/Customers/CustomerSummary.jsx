@@ -20,11 +20,17 @@ import { getTopReferrersQuery } from "../Referrals/queries";
 import ThankYouSheet from "../Referrals/ThankYouSheet";
 import CustomerMenu from "./CustomerMenu";
 
-// A longer name would break inside its words at the title size.
 const MAX_TITLE_NAME_LENGTH = 24;
 
+/** At the title size, a long name would break inside its words. */
+function getNameVariant(name, isNarrow) {
+  if (name.length <= MAX_TITLE_NAME_LENGTH) return "title";
+  return isNarrow ? "strong" : "section";
+}
+
+/** `count` is null while it is unknown. */
 function createStat(count, noun) {
-  return { value: count.toLocaleString("en-US"), label: count === 1 ? noun : `${noun}s` };
+  return { value: count?.toLocaleString("en-US") ?? "–", label: count === 1 ? noun : `${noun}s` };
 }
 
 function CustomerBadges({ customer, tally }) {
@@ -56,21 +62,20 @@ function CustomerBadges({ customer, tally }) {
   );
 }
 
-export default function CustomerSummary({ customer, tally, erasure }) {
+export default function CustomerSummary({ customer, tally, referralCount, erasure }) {
   const navigation = useNavigation();
   const requestOperation = useOperation("sendReviewRequest");
   const noteOperation = useOperation("addThankYouNote");
   const noteSheet = useDisclosure();
   const { timeZone } = useAccount();
   const { isNarrow } = useLayout();
-  const nameVariant = customer.name.length > MAX_TITLE_NAME_LENGTH ? "section" : "title";
 
   return (
     <Card>
       <Row>
         <Avatar name={customer.name} size={isNarrow ? 44 : 60} />
         <Stack fill gap="xs">
-          <Text variant={nameVariant} role="heading">
+          <Text variant={getNameVariant(customer.name, isNarrow)} role="heading">
             {customer.name}
           </Text>
           <CustomerBadges customer={customer} tally={tally} />
@@ -79,7 +84,7 @@ export default function CustomerSummary({ customer, tally, erasure }) {
       </Row>
       <StatRow
         stats={[
-          createStat(tally?.allTimeCount ?? 0, "referral"),
+          createStat(referralCount, "referral"),
           createStat(customer.reviewCount, "review"),
           createStat(customer.savedDealCount, "saved deal"),
         ]}

@@ -6,7 +6,7 @@ import { getPendingInvitationsQuery } from "../Team/queries";
 import { getNewestRecordQuery } from "./queries";
 
 const SUBSCRIPTION_TASK_TEXTS = {
-  none: { title: "Start your subscription", subtitle: "Unlock review requests, posts and invites" },
+  none: { title: "Start your subscription", subtitle: "Unlock requests, posts and invites" },
   past_due: { title: "Your payment is past due", subtitle: "Sending and publishing are locked" },
   canceled: { title: "Your subscription has ended", subtitle: "Restart it to send and publish" },
 };
