@@ -6,17 +6,24 @@ import { getPageUrl } from "../pages/pageUrls.js";
 const MAX_INPUT_PIXELS = 25_000_000;
 const MAX_OUTPUT_DIMENSION = 1600;
 
-/** Decodes a JPEG and re-encodes it, which applies its orientation and drops all metadata. */
+// Checked before decoding, so that no other decoder sees a user's bytes.
+const JPEG_OR_WEBP_SIGNATURE = /^(\xFF\xD8\xFF|RIFF.{4}WEBP)/s;
+
+/**
+ * Re-encodes a JPEG or WebP as a JPEG, which applies its orientation, makes transparent pixels
+ * white and drops all metadata.
+ */
 export async function sanitizeImage(base64, fieldName) {
   // Loaded on demand: the native module would slow the cold start of every operation.
   const { default: sharp } = await import("sharp");
   const inputBytes = Buffer.from(base64, "base64");
   const invalidImageRefusal = createFieldRefusal(fieldName, "Choose a JPEG photo.");
-  if (inputBytes.toString("hex", 0, 3) !== "ffd8ff") throw invalidImageRefusal;
+  if (!JPEG_OR_WEBP_SIGNATURE.test(inputBytes.toString("latin1", 0, 12))) throw invalidImageRefusal;
 
   const outputBytes = await sharp(inputBytes, { limitInputPixels: MAX_INPUT_PIXELS })
     .rotate()
     .resize(MAX_OUTPUT_DIMENSION, MAX_OUTPUT_DIMENSION, { fit: "inside", withoutEnlargement: true })
+    .flatten({ background: "white" })
     .jpeg({ quality: 80 })
     .toBuffer()
     .catch(() => Promise.reject(invalidImageRefusal));

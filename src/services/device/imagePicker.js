@@ -1,7 +1,11 @@
 import { ImageManipulator, SaveFormat } from "expo-image-manipulator";
 import { launchImageLibraryAsync } from "expo-image-picker";
 
-import { encodeJpegWithinLimit } from "./encodeJpegWithinLimit";
+import { encodeWithinLimit } from "./encodeWithinLimit";
+
+// Android turns transparent pixels black in a JPEG, and the manipulator cannot fill a background.
+// These types are therefore sent as WebP, which the server flattens onto white.
+const MIME_TYPES_WITH_ALPHA = ["image/png", "image/webp", "image/gif"];
 
 async function renderScaledImage(uri, { maxDimension, isSquare }) {
   // The decoded size accounts for EXIF rotation; the picker's reported size may not.
@@ -32,9 +36,13 @@ export const imagePicker = {
     });
     if (canceled) return null;
 
-    const image = await renderScaledImage(assets[0].uri, { maxDimension, isSquare });
-    const { uri, base64 } = await encodeJpegWithinLimit((quality) =>
-      image.saveAsync({ format: SaveFormat.JPEG, compress: quality, base64: true }),
+    const [asset] = assets;
+    const format = MIME_TYPES_WITH_ALPHA.includes(asset.mimeType)
+      ? SaveFormat.WEBP
+      : SaveFormat.JPEG;
+    const image = await renderScaledImage(asset.uri, { maxDimension, isSquare });
+    const { uri, base64 } = await encodeWithinLimit((quality) =>
+      image.saveAsync({ format, compress: quality, base64: true }),
     );
     return { uri, base64 };
   },
