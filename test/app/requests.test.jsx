@@ -140,6 +140,23 @@ test("retries a failed request", async () => {
   expect(await backend.listInboxMessages(fixture.customer.email)).toHaveLength(1);
 });
 
+test("says why a retry from the user's own phone did not open a composer", async () => {
+  const fixture = await backend.createBusinessFixture();
+  await addFailedRequest(backend, fixture);
+  const [{ id: requestId }] = await fixture.listRecords("reviewRequests");
+  const requestPath = `businesses/${fixture.businessId}/reviewRequests/${requestId}`;
+  await backend.services.firestore.doc(requestPath).update({ isFromOwnPhone: true });
+  const app = await renderPendingRequests(fixture);
+  app.services.composers.setOutcome("unavailable");
+
+  await userEvent.press(await screen.findByRole("button", { name: /^Retry/, disabled: false }));
+
+  const getSnackbarMessage = () => app.store.getState().overlay.snackbar?.message;
+  await waitFor(() =>
+    expect(getSnackbarMessage()).toBe("This device isn’t set up to send emails."),
+  );
+});
+
 test("cancels a failed request", async () => {
   const fixture = await backend.createBusinessFixture();
   await addFailedRequest(backend, fixture);

@@ -24,11 +24,11 @@ function getSentMessage({ customer, channel }) {
  * Returns `sendRequest({ customer, channel, fromOwnPhone })`, which texts or emails a review request, with
  * the `operations` to pass to OperationNotice and the `activeChannel` while a send is under way.
  */
-export function useSendRequest({ onSent } = {}) {
+export function useSendRequest({ onSent, onComposerError } = {}) {
   const { business } = useAccount();
   const sendOperation = useOperation("sendReviewRequest");
   const reportOperation = useOperation("reportOwnPhoneSend");
-  const composer = useComposer();
+  const composer = useComposer({ onError: onComposerError });
   const confirmSendTime = useTextingHoursConfirm();
   const [lastChannel, setLastChannel] = useState(null);
   const [isSendingFromOwnPhone, setIsSendingFromOwnPhone] = useState(false);

@@ -8,7 +8,7 @@ import { useServices } from "../../../services/ServicesContext";
  * sent. If the composer reports no outcome, as on Android, a dialog with `confirmationMessage` asks
  * the user, and dismissing it resolves to null. The result is an `operation` for OperationNotice.
  */
-export function useComposer() {
+export function useComposer({ onError } = {}) {
   const { composers } = useServices();
   const confirm = useConfirm();
   const [isPending, setIsPending] = useState(false);
@@ -28,7 +28,9 @@ export function useComposer() {
 
     if (outcome === "unavailable") {
       const { noun } = MESSAGE_CHANNELS[draft.channel];
-      setError({ message: `This device isn’t set up to send ${noun}s.` });
+      const composerError = { message: `This device isn’t set up to send ${noun}s.` };
+      setError(composerError);
+      onError?.(composerError);
     }
     if (outcome !== "unknown") return outcome === "sent";
     return confirm({
