@@ -25,7 +25,14 @@ export async function notifyOwnersOfHold(scope, content) {
     businessName: business.name,
     refId: content.id,
   };
-  const email = { subject: title, ...renderEmail({ heading: title, paragraphs: [body] }) };
+  const footerLines = [`You get this email because you’re an owner of ${business.name}.`];
+  const parts = renderEmail({
+    logoUrl: business.logoUrl,
+    heading: title,
+    paragraphs: [body],
+    footerLines,
+  });
+  const email = { subject: title, ...parts };
 
   transaction.afterCommit(async () => {
     const sends = owners.flatMap((owner) => [
