@@ -75,3 +75,17 @@ test("shows a tip's photo and text without an accessibility violation", async ()
   expect(await tip.locator("img").count()).toBe(1);
   expect(await findAccessibilityViolations(page)).toEqual([]);
 });
+
+test("continues the posts on a page of their own without an accessibility violation", async () => {
+  const { owner, businessId } = await createEmptyBusinessFixture();
+  await owner.createContent({ ...TIP, title: "Oldest tip" });
+  clock.advance({ hours: 1 });
+  for (let index = 0; index < 6; index += 1) await owner.createContent(TIP);
+  const page = await openPage(getPageUrl(`/b/${businessId}`));
+
+  await page.getByRole("link", { name: "Older posts" }).click();
+
+  await page.getByRole("link", { name: "Back to Cedar Plumbing" }).waitFor();
+  expect(await page.getByRole("heading", { level: 3 }).allInnerTexts()).toEqual(["Oldest tip"]);
+  expect(await findAccessibilityViolations(page)).toEqual([]);
+});

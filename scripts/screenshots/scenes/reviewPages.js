@@ -80,6 +80,15 @@ const scenes = [
   },
   { name: "web-business", isPublished: true, isViewportOnly: true, show: openPublicPage },
   { name: "web-business-full", show: openPublicPage },
+  {
+    name: "web-business-older-reviews",
+    variants: PHONE_ONLY,
+    async show(context) {
+      await openPublicPage(context);
+      const link = context.page.getByRole("link", { name: "Older reviews" });
+      await context.page.goto(await link.getAttribute("href"));
+    },
+  },
   { name: "web-business-empty", login: "newOwner", variants: PHONE_ONLY, show: openPublicPage },
   {
     name: "web-widget",
