@@ -31,7 +31,7 @@ export function hasActiveSubscription(business) {
   return business?.subscriptionStatus === "active" || business?.subscriptionStatus === "trialing";
 }
 
-export const SUBSCRIPTION_BLOCKER = {
+const SUBSCRIPTION_BLOCKER = {
   reason: "subscription_inactive",
   message: "This needs an active subscription.",
 };

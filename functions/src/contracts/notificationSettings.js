@@ -1,5 +1,3 @@
-export const MAX_MUTED_BUSINESS_COUNT = 500;
-
 /** The `notificationSettings` of a new user. firestore.rules validates the same shape. */
 export const DEFAULT_NOTIFICATION_SETTINGS = {
   deal: true,

@@ -44,7 +44,7 @@ export function isPastMidnight({ opensAt, closesAt }) {
 }
 
 /** "8 AM – 5:30 PM" or "Open 24 hours" */
-export function formatShift(shift) {
+function formatShift(shift) {
   if (isAllDay(shift)) return "Open 24 hours";
   const opensText = formatMinutes(parseMinutes(shift.opensAt));
   return `${opensText} – ${formatClosingMinutes(parseMinutes(shift.closesAt))}`;

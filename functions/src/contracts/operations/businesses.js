@@ -13,7 +13,7 @@ import { MAX_CONTACT_LENGTH, MAX_NAME_LENGTH } from "../limits.js";
 import { findOverlap, mapWeekdays, MAX_SHIFTS_PER_DAY } from "../openingHours.js";
 import { normalizeGoogleReviewUrl, normalizeWebUrl } from "../webLinks.js";
 
-export const MAX_SERVICE_RADIUS_KM = 500;
+const MAX_SERVICE_RADIUS_KM = 500;
 export const MAX_DESCRIPTION_LENGTH = 500;
 const MAX_URL_LENGTH = 2000;
 

@@ -20,7 +20,7 @@ export const IMPORT_FIELD_LABELS = {
   ignored: "Don’t import",
 };
 
-export const EXPORT_KINDS = ["customers", "reviews", "referrals"];
+const EXPORT_KINDS = ["customers", "reviews", "referrals"];
 
 export const customerFileContracts = {
   importCustomers: {

@@ -10,7 +10,7 @@ import { MAX_BULK_CUSTOMER_COUNT, MESSAGE_CHANNELS } from "../reviewRequests.js"
 
 const MESSAGE_CHANNEL_NAMES = Object.keys(MESSAGE_CHANNELS);
 
-export const requestMessageShape = {
+const requestMessageShape = {
   message: createOptionalTextSchema({
     maxLength: MAX_REQUEST_MESSAGE_LENGTH,
     isMultiline: true,
