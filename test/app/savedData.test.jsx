@@ -116,6 +116,16 @@ test("wipes saved rows on sign-out", async () => {
   expect(await readStoredText(app)).not.toContain("Dana");
 });
 
+test("deletes exported files on sign-out", async () => {
+  const { owner } = await backend.createEmptyBusinessFixture();
+  const { services } = await renderApp({ client: owner });
+  await services.sharing.shareFile({ fileName: "customers.csv", mimeType: "text/csv", text: "" });
+
+  await act(() => signOut(services.firebase.auth));
+
+  await waitFor(() => expect(services.sharing.getFileNames()).toEqual([]));
+});
+
 test("wipes a business's saved rows on removal from its team", async () => {
   const { owner, addMember, addReview } = await backend.createEmptyBusinessFixture();
   await addReview({ customerName: "Dana Reyes" });

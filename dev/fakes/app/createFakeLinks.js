@@ -31,6 +31,7 @@ export function createFakeLinks() {
 
 export function createFakeSharing() {
   const calls = [];
+  const fileNames = new Set();
   return {
     async shareUrl(url) {
       assertString("url", url);
@@ -47,8 +48,14 @@ export function createFakeSharing() {
       assertString("mimeType", file.mimeType);
       assertString("base64 or text", file.base64 ?? file.text);
       calls.push({ type: "file", ...file });
+      fileNames.add(file.fileName);
     },
 
+    async deleteSharedFiles() {
+      fileNames.clear();
+    },
+
+    getFileNames: () => [...fileNames],
     calls,
   };
 }

@@ -15,10 +15,15 @@ const SPREADSHEET_MIME_TYPES = [
 export const documents = {
   /** Reads no content until `readBase64`, so that the caller can refuse a large file first. */
   async pickSpreadsheet() {
-    const { canceled, assets } = await getDocumentAsync({ type: SPREADSHEET_MIME_TYPES });
+    const { canceled, assets } = await getDocumentAsync({
+      type: SPREADSHEET_MIME_TYPES,
+      copyToCacheDirectory: true,
+    });
     if (canceled) return null;
     const [{ name, size, uri }] = assets;
     const file = new File(uri);
-    return { name, byteCount: size ?? file.size, readBase64: () => file.base64() };
+    // `file` is the picker's copy in the app's cache.
+    const readBase64 = () => file.base64().finally(() => file.delete());
+    return { name, byteCount: size ?? file.size, readBase64 };
   },
 };

@@ -8,13 +8,14 @@ import { selectHasNetwork, updateConnection } from "../connectionSlice";
 import { discardProblemReport } from "../reportQueueThunks";
 import { changeUser } from "../sessionSlice";
 
-function applyAuthUser(store, authUser) {
+function applyAuthUser({ store, sharing }, authUser) {
   const userId = authUser?.uid ?? null;
   const { session, reportQueue } = store.getState();
   if (userId !== session.userId) {
     // Reports written while signed out stay queued; a user's own must not be sent as another's.
     if (session.userId) {
       reportQueue.forEach(({ reportId }) => store.dispatch(discardProblemReport(reportId)));
+      sharing.deleteSharedFiles();
     }
     store.dispatch(changeUser({ userId }));
     store.persistor.flush();
@@ -24,13 +25,14 @@ function applyAuthUser(store, authUser) {
 
 /** Mirrors Firebase Auth and the network into the store, and keeps Firestore connected. */
 export function useConnectionSync() {
-  const { firebase, network } = useServices();
+  const { firebase, network, sharing } = useServices();
   const store = useStore();
   const hasNetwork = useSelector(selectHasNetwork);
 
   useEffect(
-    () => onAuthStateChanged(firebase.auth, (authUser) => applyAuthUser(store, authUser)),
-    [firebase, store],
+    () =>
+      onAuthStateChanged(firebase.auth, (authUser) => applyAuthUser({ store, sharing }, authUser)),
+    [firebase, store, sharing],
   );
 
   useEffect(
