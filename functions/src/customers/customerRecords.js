@@ -22,6 +22,7 @@ export function createCustomerRecord(scope, { name, phone, email, ...overrides }
     optedOut: false,
     lastRequestedAt: null,
     cooldownEndsAt: null,
+    hasHadFailedRequest: false,
     lastThankedAt: null,
     erased: false,
     reviewCount: 0,

@@ -4,6 +4,7 @@ import { findRecord, requireRecord, updateRecord } from "../core/records.js";
 import { createRefusal } from "../core/refusals.js";
 import { runTransaction } from "../core/transactions.js";
 import { replaceAnswers } from "../referrals/replaceAnswers.js";
+import { mayHaveFailedRequest } from "../requests/failedRequests.js";
 import { optOutContacts } from "./contactStates.js";
 import { buildCustomerIdentity, requireCustomer } from "./customerRecords.js";
 import { erasePersonalFields } from "./erasePersonalFields.js";
@@ -29,6 +30,7 @@ function buildMergedFields(source, target) {
     optedOut: source.optedOut || target.optedOut,
     cooldownEndsAt: getLatest("cooldownEndsAt"),
     lastRequestedAt: getLatest("lastRequestedAt"),
+    hasHadFailedRequest: [source, target].some(mayHaveFailedRequest),
     lastThankedAt: getLatest("lastThankedAt"),
     lastActivityAt: getLatest("lastActivityAt"),
     createdAt: minBy([source.createdAt, target.createdAt], Number),

@@ -1,30 +1,17 @@
 import { findMessageBlocker, MESSAGE_CHANNELS } from "../contracts/reviewRequests.js";
-import { queryDocuments } from "../core/documents.js";
-import { getCollection } from "../core/records.js";
 import { createRefusal } from "../core/refusals.js";
 import { addDuration } from "../core/time.js";
 import { loadContactStates } from "../customers/contactStates.js";
 import { requireCustomer } from "../customers/customerRecords.js";
 import { applyContactStates, reserveCooldown } from "./cooldowns.js";
 import { checkDailyCap, getDailyMessageCount, incrementDailyMessageCount } from "./dailyCap.js";
+import { listFailedRequests } from "./failedRequests.js";
 import { createRequestRecord, setRequestStatus } from "./requestRecords.js";
 import { createReviewLink } from "./reviewLinks.js";
 
 // A function runs for at most 5 minutes. A person may take longer in the phone's composer.
 const SERVER_SEND_TIMEOUT = { minutes: 5 };
 const OWN_PHONE_SEND_TIMEOUT = { hours: 1 };
-
-function listFailedRequests(scope, customerId) {
-  const query = getCollection(scope, "reviewRequests")
-    .where("customerId", "==", customerId)
-    .where("status", "==", "failed");
-  return queryDocuments(scope, query);
-}
-
-async function loadRecipient(scope, customerId) {
-  const customer = await requireCustomer(scope, customerId);
-  return { customer, contactStates: await loadContactStates(scope, customer) };
-}
 
 /**
  * Checks every rule for a text or email, then stores its request, cooldown and link. Every sending
@@ -33,10 +20,11 @@ async function loadRecipient(scope, customerId) {
  */
 export async function reserveMessage(scope, { customerId, channel, isFromOwnPhone, requestId }) {
   const { business, now } = scope;
-  const [{ customer, contactStates }, dailyMessageCount, failedRequests] = await Promise.all([
-    loadRecipient(scope, customerId),
+  const customer = await requireCustomer(scope, customerId);
+  const [contactStates, dailyMessageCount, failedRequests] = await Promise.all([
+    loadContactStates(scope, customer),
     getDailyMessageCount(scope),
-    listFailedRequests(scope, customerId),
+    listFailedRequests(scope, customer),
   ]);
   const contact = customer[MESSAGE_CHANNELS[channel].contactType];
 

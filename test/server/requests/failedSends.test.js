@@ -1,5 +1,6 @@
 import { once } from "node:events";
 import { createServer } from "node:net";
+import { FieldValue } from "firebase-admin/firestore";
 import { logger } from "firebase-functions";
 import { createMailer } from "sentby-functions/services/mailer.js";
 import { jest } from "@jest/globals";
@@ -66,6 +67,28 @@ test("replaces a failed request when it is retried", async () => {
 
   const listedRequests = (await listRecords("reviewRequests")).filter(({ isListed }) => isListed);
   expect(listedRequests).toMatchObject([{ id: requestId, status: "pending" }]);
+});
+
+test("replaces the failed request of a customer stored without hasHadFailedRequest", async () => {
+  const { businessId, customer, sendEmail, listRecords } = await createFailedFixture();
+  const reference = services.firestore.doc(`businesses/${businessId}/customers/${customer.id}`);
+  await reference.update({ hasHadFailedRequest: FieldValue.delete() });
+
+  const { requestId } = await sendEmail();
+
+  const listedRequests = (await listRecords("reviewRequests")).filter(({ isListed }) => isListed);
+  expect(listedRequests).toMatchObject([{ id: requestId }]);
+});
+
+test("replaces a failed request that a merge moved to the customer", async () => {
+  const { owner, customer, addCustomer, listRecords } = await createFailedFixture();
+  const { id: customerId } = await addCustomer({ name: "Alex M.", email: "alex@example.com" });
+  await owner.mergeCustomers({ sourceCustomerId: customer.id, targetCustomerId: customerId });
+
+  const { requestId } = await owner.sendReviewRequest({ customerId, channel: "email" });
+
+  const listedRequests = (await listRecords("reviewRequests")).filter(({ isListed }) => isListed);
+  expect(listedRequests).toMatchObject([{ id: requestId }]);
 });
 
 test("sends again when a failed call is repeated with its idempotency key", async () => {
