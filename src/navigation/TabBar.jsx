@@ -7,7 +7,6 @@ import Text from "../components/primitives/Text";
 import Touchable from "../components/primitives/Touchable";
 import { getTabProps } from "../components/primitives/Touchable/tabProps";
 import { spacing } from "../utils/theme";
-import { useAppTheme } from "../utils/useAppTheme";
 import { useThemedStyles } from "../utils/useThemedStyles";
 import { createStyles } from "./styles";
 
@@ -54,21 +53,11 @@ function TabButton({ title, iconName, badgeCount, index, tabCount, isSelected, i
 /** The bottom bar on phones and the navigation rail on tablets. */
 export default function TabBar({ state, descriptors, navigation, insets, isRail }) {
   const styles = useThemedStyles(createStyles);
-  const { colors } = useAppTheme();
   const isOverlayOpen = useIsOverlayOpen();
   const reportHeight = useContext(BottomTabBarHeightCallbackContext);
   const style = isRail
     ? [styles.rail, { paddingTop: insets.top + spacing.md, paddingLeft: insets.left }]
     : [styles.bar, { paddingBottom: insets.bottom }];
-  // The status bar's text is white, so the header's color continues over the rail and its border.
-  const statusBarStyle = {
-    position: "absolute",
-    top: 0,
-    left: 0,
-    right: -1,
-    height: insets.top,
-    backgroundColor: colors.gradientStart,
-  };
 
   function pressTab({ key, name, params }) {
     // `useScrollToTop` listens for this event.
@@ -84,7 +73,7 @@ export default function TabBar({ state, descriptors, navigation, insets, isRail 
       onLayout={({ nativeEvent }) => reportHeight(isRail ? 0 : nativeEvent.layout.height)}
       style={style}
     >
-      {isRail ? <View style={statusBarStyle} /> : null}
+      {isRail ? <View style={[styles.railStatusBar, { height: insets.top }]} /> : null}
       {state.routes.map((route, index) => (
         <TabButton
           key={route.key}

@@ -8,6 +8,14 @@ export function createStyles({ colors, radius, spacing }) {
       backgroundColor: colors.surface,
     },
     rail: { borderRightWidth: 1, borderColor: colors.border, backgroundColor: colors.surface },
+    // The status bar's text is white, so the header's color continues over the rail and its border.
+    railStatusBar: {
+      position: "absolute",
+      top: 0,
+      left: 0,
+      right: -1,
+      backgroundColor: colors.gradientStart,
+    },
     tab: { alignItems: "center", justifyContent: "center", gap: 2 },
     barTab: { flex: 1, minHeight: 54 },
     railTab: { width: 88, minHeight: 64 },

@@ -3,15 +3,18 @@ import { changeUser, clearAccount, selectAccount } from "./sessionSlice";
 
 export const overlaySlice = createSlice({
   name: "overlay",
-  initialState: { snackbar: null, footerHeight: 0, isHelpOpen: false, isSwitcherOpen: false },
+  initialState: { snackbar: null, snackbarClearance: 0, isHelpOpen: false, isSwitcherOpen: false },
   reducers: {
     showSnackbar: {
       prepare: (message) => ({ payload: { id: nanoid(), message } }),
       reducer: (state, { payload: snackbar }) => ({ ...state, snackbar }),
     },
     hideSnackbar: (state) => ({ ...state, snackbar: null }),
-    /** The height of the focused screen's footer, which the snackbar must not cover. */
-    setFooterHeight: (state, { payload: footerHeight }) => ({ ...state, footerHeight }),
+    /** The height that the focused screen's footer or floating action needs under the snackbar. */
+    setSnackbarClearance: (state, { payload: snackbarClearance }) => ({
+      ...state,
+      snackbarClearance,
+    }),
     openHelp: (state) => ({ ...state, isHelpOpen: true }),
     closeHelp: (state) => ({ ...state, isHelpOpen: false }),
     openSwitcher: (state) => ({ ...state, isSwitcherOpen: true }),
@@ -27,7 +30,7 @@ export const overlaySlice = createSlice({
 export const {
   showSnackbar,
   hideSnackbar,
-  setFooterHeight,
+  setSnackbarClearance,
   openHelp,
   closeHelp,
   openSwitcher,

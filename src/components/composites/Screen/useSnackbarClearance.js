@@ -1,6 +1,6 @@
 import { useEffect } from "react";
 import { useDispatch } from "react-redux";
-import { setFooterHeight } from "../../../store/overlaySlice";
+import { setSnackbarClearance } from "../../../store/overlaySlice";
 import { useIsRouteFocused } from "../../../utils/useIsRouteFocused";
 
 /** Keeps the snackbar `height` above the bottom inset while the caller's screen is focused. */
@@ -10,9 +10,9 @@ export function useSnackbarClearance(height) {
 
   useEffect(() => {
     if (!isFocused) return undefined;
-    dispatch(setFooterHeight(height));
+    dispatch(setSnackbarClearance(height));
     return () => {
-      dispatch(setFooterHeight(0));
+      dispatch(setSnackbarClearance(0));
     };
   }, [dispatch, height, isFocused]);
 }

@@ -13,7 +13,7 @@ const MIN_BOTTOM_OFFSET = 68;
 export default function SnackbarHost() {
   const dispatch = useDispatch();
   const snackbar = useSelector((state) => state.overlay.snackbar);
-  const footerHeight = useSelector((state) => state.overlay.footerHeight);
+  const clearance = useSelector((state) => state.overlay.snackbarClearance);
   useAnnouncement(snackbar?.message);
 
   if (!snackbar) return null;
@@ -27,7 +27,7 @@ export default function SnackbarHost() {
           onDismiss={() => dispatch(hideSnackbar())}
           pointerEvents="none"
           accessibilityLiveRegion="none"
-          wrapperStyle={[styles.wrapper, { bottom: Math.max(footerHeight, MIN_BOTTOM_OFFSET) }]}
+          wrapperStyle={[styles.wrapper, { bottom: Math.max(clearance, MIN_BOTTOM_OFFSET) }]}
           style={styles.snackbar}
         >
           {snackbar.message}

@@ -13,9 +13,9 @@ import Avatar from "../../../components/primitives/Avatar";
 import IconTile from "../../../components/primitives/IconTile";
 import Stack from "../../../components/primitives/Stack";
 import { useAccount } from "../../../store/hooks/useAccount";
+import { useOfflineProps } from "../../../store/hooks/useOfflineProps";
 import { closeSwitcher } from "../../../store/overlaySlice";
 import { selectAccount } from "../../../store/sessionSlice";
-import { useOfflineProps } from "../useOfflineProps";
 import AccountRow from "./AccountRow";
 import InvitationCard from "./InvitationCard";
 import { useAccountList } from "./queries";
@@ -86,8 +86,7 @@ export default function AccountList() {
             }
             title="Create business"
             titleTone={offlineProps.disabled ? "secondary" : "primary"}
-            disabled={offlineProps.disabled}
-            accessibilityHint={offlineProps.hint}
+            {...offlineProps}
             onPress={openCreateBusiness}
           />
         ) : null}

@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { useConfirmedOperation } from "../../../components/composites/DialogHost/useConfirmedOperation";
+import { useOfflineProps } from "../../../store/hooks/useOfflineProps";
 import { useOperation } from "../../../store/hooks/useOperation";
-import { useOfflineProps } from "../useOfflineProps";
 
 function getDeletionMessage({ type, status }) {
   if (status === "draft") return "This draft will be gone for good.";

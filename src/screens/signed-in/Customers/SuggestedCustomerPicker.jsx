@@ -10,9 +10,9 @@ export default function SuggestedCustomerPicker({ similarTo, ...pickerProps }) {
   const query = getCustomerSuggestionsQuery(businessId, listSuggestionKeys(similarTo));
   const { status, rows } = useList(query);
   // A failed query offers Retry. Recent customers in its place would look like "no one is similar".
-  const isUnanswered = status === "loading" || status === "error";
+  const isLoadingOrFailed = status === "loading" || status === "error";
   const mayHaveSuggestions =
-    query !== null && (isUnanswered || rows.some(({ id }) => id !== pickerProps.excludedId));
+    query !== null && (isLoadingOrFailed || rows.some(({ id }) => id !== pickerProps.excludedId));
   const suggestionProps = mayHaveSuggestions && { query, title: "Suggestions" };
   return <CustomerPicker {...pickerProps} {...suggestionProps} />;
 }

@@ -1,6 +1,6 @@
 import { useConfirmedOperation } from "../../../components/composites/DialogHost/useConfirmedOperation";
 
-const OPTIONS = { successMessage: "Personal data erased" };
+const EXECUTE_OPTIONS = { successMessage: "Personal data erased" };
 
 /** The `eraseCustomer` operation with `erase()` and `confirmAndErase(customerName)`. */
 export function useEraseCustomer(customerId) {
@@ -14,8 +14,12 @@ export function useEraseCustomer(customerId) {
       confirmLabel: "Erase",
       destructive: true,
     };
-    return operation.confirmAndExecute(dialog, { customerId }, OPTIONS);
+    return operation.confirmAndExecute(dialog, { customerId }, EXECUTE_OPTIONS);
   }
 
-  return { ...operation, erase: () => operation.execute({ customerId }, OPTIONS), confirmAndErase };
+  return {
+    ...operation,
+    erase: () => operation.execute({ customerId }, EXECUTE_OPTIONS),
+    confirmAndErase,
+  };
 }

@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { capitalizeText } from "sentby-functions/contracts/formatting.js";
-import { useOfflineProps } from "../useOfflineProps";
+import { useOfflineProps } from "../../../store/hooks/useOfflineProps";
 
 function toInitialValues(text) {
   if (text.includes("@")) return { email: text };

@@ -1,17 +1,15 @@
-import { useNavigation } from "@react-navigation/native";
 import PagedList from "../../../components/composites/PagedList";
 import Screen from "../../../components/composites/Screen";
 import Section from "../../../components/composites/Section";
 import { useAccount } from "../../../store/hooks/useAccount";
 import { useList } from "../../../store/hooks/useList";
-import { useOfflineProps } from "../useOfflineProps";
+import { useRequestAction } from "../Requests/useRequestAction";
 import LeadCard from "./LeadCard";
 import { getPendingLeadsQuery } from "./queries";
 
 export default function Leads() {
-  const navigation = useNavigation();
   const { businessId } = useAccount();
-  const offlineProps = useOfflineProps();
+  const requestAction = useRequestAction();
   const list = useList(getPendingLeadsQuery(businessId));
 
   const header = (
@@ -24,11 +22,7 @@ export default function Leads() {
     icon: "gift-outline",
     title: "Nobody is waiting",
     message: "After a review, customers can share a link. Friends who use it will show up here.",
-    action: {
-      ...offlineProps,
-      label: "Request a review",
-      onPress: () => navigation.navigate("RequestReview"),
-    },
+    action: requestAction,
   };
 
   return (

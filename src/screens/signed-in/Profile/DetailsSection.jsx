@@ -5,9 +5,9 @@ import ListCard from "../../../components/composites/ListCard";
 import ListRow from "../../../components/composites/ListRow";
 import Section from "../../../components/composites/Section";
 import IconTile from "../../../components/primitives/IconTile";
+import { useOfflineProps } from "../../../store/hooks/useOfflineProps";
 import { formatDistance } from "../../../utils/distances";
 import { formatTimeZone } from "../../../utils/timeZones";
-import { useOfflineProps } from "../useOfflineProps";
 
 function listDetails({ phone, website, address, serviceArea, townName, timeZone, countryCode }) {
   const radiusText = formatDistance(serviceArea.radiusKm, countryCode);

@@ -6,7 +6,7 @@ import Section from "../../../components/composites/Section";
 import Card from "../../../components/primitives/Card";
 import Row from "../../../components/primitives/Row";
 import Text from "../../../components/primitives/Text";
-import { useOfflineProps } from "../useOfflineProps";
+import { useOfflineProps } from "../../../store/hooks/useOfflineProps";
 
 function DayHours({ name, shiftTexts, isToday }) {
   const textProps = isToday ? { variant: "strong", tone: "primary" } : {};

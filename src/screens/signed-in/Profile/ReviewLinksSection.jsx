@@ -3,9 +3,9 @@ import ListRow from "../../../components/composites/ListRow";
 import Section from "../../../components/composites/Section";
 import Badge from "../../../components/primitives/Badge";
 import IconTile from "../../../components/primitives/IconTile";
+import { useOfflineProps } from "../../../store/hooks/useOfflineProps";
 import { useDisclosure } from "../../../utils/useDisclosure";
 import ShareReviewsSheet from "../Reviews/ShareReviewsSheet";
-import { useOfflineProps } from "../useOfflineProps";
 import GoogleLinkSheet from "./GoogleLinkSheet";
 
 export default function ReviewLinksSection({ business, canEdit }) {

@@ -4,7 +4,7 @@ import Button from "../../../components/primitives/Button";
 import Notice from "../../../components/primitives/Notice";
 import Stack from "../../../components/primitives/Stack";
 import { useAccount } from "../../../store/hooks/useAccount";
-import { useOfflineProps } from "../useOfflineProps";
+import { useOfflineProps } from "../../../store/hooks/useOfflineProps";
 import DetailsSection from "./DetailsSection";
 import HoursSection from "./HoursSection";
 import PageCard from "./PageCard";

@@ -1,6 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import Link from "../../../components/primitives/Link";
-import { useOfflineProps } from "../useOfflineProps";
+import { useOfflineProps } from "../../../store/hooks/useOfflineProps";
 import { styles } from "./styles";
 
 export default function MatchLink({ answer }) {

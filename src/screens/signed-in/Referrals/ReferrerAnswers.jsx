@@ -6,7 +6,7 @@ import Button from "../../../components/primitives/Button";
 import { useAccount } from "../../../store/hooks/useAccount";
 import { useDocument } from "../../../store/hooks/useDocument";
 import { useList } from "../../../store/hooks/useList";
-import { useOfflineProps } from "../useOfflineProps";
+import { useOfflineProps } from "../../../store/hooks/useOfflineProps";
 import { getReferrerAnswersQuery, getTallyPath } from "./queries";
 import ReferredCustomerRow from "./ReferredCustomerRow";
 

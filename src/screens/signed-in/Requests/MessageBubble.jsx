@@ -6,20 +6,14 @@ import { useLayout } from "../../../utils/useLayout";
 import { useThemedStyles } from "../../../utils/useThemedStyles";
 import { createStyles } from "./styles";
 
-const MIN_TALL_WINDOW_HEIGHT = 660;
-
-/** In a panel, a longer message would push the send buttons off the screen. */
-function getPanelLineCount(windowHeight) {
-  return windowHeight >= MIN_TALL_WINDOW_HEIGHT ? 4 : 2;
-}
-
 /** The request message as `customer` will read it. */
 export default function MessageBubble({ business, customer, isInPanel = false }) {
   const styles = useThemedStyles(createStyles);
-  const { height } = useLayout();
+  // In a panel, a longer message would push the send buttons off the screen.
+  const panelLineCount = useLayout().isShort ? 2 : 4;
   return (
     <View style={styles.bubble}>
-      <Text numberOfLines={isInPanel ? getPanelLineCount(height) : undefined}>
+      <Text numberOfLines={isInPanel ? panelLineCount : undefined}>
         {renderRequestMessage({ business, customer })}{" "}
         <Strong tone="primary">Your&nbsp;review&nbsp;link</Strong>
       </Text>

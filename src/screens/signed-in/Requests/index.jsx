@@ -4,10 +4,10 @@ import ContactPickerButton from "../../../components/composites/ContactPickerBut
 import Screen from "../../../components/composites/Screen";
 import Button from "../../../components/primitives/Button";
 import ButtonRow from "../../../components/primitives/ButtonRow";
+import { useOfflineProps } from "../../../store/hooks/useOfflineProps";
 import { useLayout } from "../../../utils/useLayout";
 import CustomerPicker from "../Customers/CustomerPicker";
 import { useNewCustomer } from "../Customers/useNewCustomer";
-import { useOfflineProps } from "../useOfflineProps";
 import AskPanel from "./AskPanel";
 import RecipientRow from "./RecipientRow";
 import { useCustomer } from "./useCustomer";

@@ -1,6 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import { useAccount } from "../../../store/hooks/useAccount";
-import { useOfflineProps } from "../useOfflineProps";
+import { useOfflineProps } from "../../../store/hooks/useOfflineProps";
 
 /** Returns the Button props that open Request review, or null without the permission. */
 export function useRequestAction() {

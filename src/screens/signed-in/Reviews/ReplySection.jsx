@@ -73,7 +73,7 @@ export default function ReplySection({ review }) {
             subtitle="Shown under this review on your page"
             chevron
             disabled={Boolean(blocker)}
-            accessibilityHint={blocker?.message}
+            hint={blocker?.message}
             onPress={replySheet.open}
           />
         </Card>

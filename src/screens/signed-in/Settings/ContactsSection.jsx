@@ -5,7 +5,7 @@ import ListRow from "../../../components/composites/ListRow";
 import Section from "../../../components/composites/Section";
 import IconTile from "../../../components/primitives/IconTile";
 import { useAccount } from "../../../store/hooks/useAccount";
-import { useOfflineProps } from "../useOfflineProps";
+import { useOfflineProps } from "../../../store/hooks/useOfflineProps";
 import { CONTACT_TYPES } from "./contactTypes";
 
 export default function ContactsSection() {

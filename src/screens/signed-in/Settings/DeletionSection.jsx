@@ -3,7 +3,7 @@ import ListCard from "../../../components/composites/ListCard";
 import ListRow from "../../../components/composites/ListRow";
 import IconTile from "../../../components/primitives/IconTile";
 import { useAccount } from "../../../store/hooks/useAccount";
-import { useOfflineProps } from "../useOfflineProps";
+import { useOfflineProps } from "../../../store/hooks/useOfflineProps";
 
 export default function DeletionSection() {
   const navigation = useNavigation();

@@ -11,11 +11,9 @@ import { useOperationForm } from "../../../utils/useOperationForm";
 import { useRequestCode } from "./mutations";
 import SignInLayout from "./SignInLayout";
 
-// In a shorter window the full pitch would push Send code off the screen.
-const MIN_FULL_PITCH_HEIGHT = 660;
-
 function Pitch() {
-  const hasFullPitch = useLayout().height >= MIN_FULL_PITCH_HEIGHT;
+  // In a short window the full pitch would push Send code off the screen.
+  const hasFullPitch = !useLayout().isShort;
   return (
     <Stack gap="sm">
       <Text variant={hasFullPitch ? "display" : "title"} tone="onGradient">

@@ -1,5 +1,5 @@
-import { useIsOnline } from "../../store/hooks/useIsOnline";
-import { OFFLINE_BLOCKER } from "../../store/requestErrors";
+import { OFFLINE_BLOCKER } from "../requestErrors";
+import { useIsOnline } from "./useIsOnline";
 
 /**
  * Returns the `disabled` and `hint` props of a control that opens a screen for a write. An inactive
