@@ -1,7 +1,7 @@
-import { screen, userEvent, waitFor } from "@testing-library/react-native";
+import { screen, waitFor } from "@testing-library/react-native";
 import { createPermissions } from "sentby-functions/contracts/access.js";
 import { backend } from "../support/app/backend";
-import { fillField, pressButton, waitForRoute } from "../support/app/interactions";
+import { fillField, pressButton, pressControl, waitForRoute } from "../support/app/interactions";
 import { renderApp } from "../support/app/renderApp";
 import { createWrongCode, extractCode } from "../support/oneTimeCodes";
 
@@ -29,7 +29,7 @@ describe("sign-in", () => {
     await fillField("Business name", "Vidal Roofing");
     await fillField("Business phone", "(503) 555-0123");
     await pressButton("Category");
-    await userEvent.press(await screen.findByRole("radio", { name: "Roofer" }));
+    await pressControl("radio", "Roofer");
     await pressButton("Service area");
     await pressButton("Use my location");
     await screen.findByRole("button", { name: "Service area, Portland, OR" });
@@ -120,7 +120,7 @@ describe("accounts", () => {
     await fillField("Business name", "Maple Dental");
     await fillField("Business phone", "416-555-0123");
     await pressButton("Category");
-    await userEvent.press(await screen.findByRole("radio", { name: "Dentist" }));
+    await pressControl("radio", "Dentist");
 
     await pressButton("Service area");
     await pressButton("Use my location");

@@ -1,6 +1,7 @@
 import { readFileSync } from "node:fs";
 import { screen, userEvent, waitFor } from "@testing-library/react-native";
 import { backend } from "../support/app/backend";
+import { pressButton, pressControl } from "../support/app/interactions";
 import { renderApp } from "../support/app/renderApp";
 
 async function renderImportWithFile(file) {
@@ -25,7 +26,7 @@ test("previews a picked file with its rejected rows before saving anything", asy
 test("imports a picked file", async () => {
   const { listRecords } = await renderImportWithFile(HOUSECALL_FILE);
 
-  await userEvent.press(await screen.findByRole("button", { name: "Import 2 customers" }));
+  await pressButton("Import 2 customers");
 
   expect(await screen.findByText("2 customers added")).toBeOnTheScreen();
   expect(await listRecords("customers")).toHaveLength(2);
@@ -33,9 +34,9 @@ test("imports a picked file", async () => {
 
 test("previews a file once its unrecognized name column is assigned", async () => {
   await renderImportWithFile({ base64: btoa("Kunde,Email\nAna Ruiz,ana@example.com") });
-  await userEvent.press(await screen.findByRole("button", { name: /Kunde/ }));
+  await pressButton(/Kunde/);
 
-  await userEvent.press(await screen.findByRole("radio", { name: /Full name/ }));
+  await pressControl("radio", /Full name/);
 
   expect(await screen.findByRole("button", { name: "Import 1 customer" })).toBeOnTheScreen();
 });

@@ -1,5 +1,6 @@
-import { screen, userEvent } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 import { backend } from "../support/app/backend";
+import { pressButton } from "../support/app/interactions";
 import { renderApp } from "../support/app/renderApp";
 
 function updateBusiness(businessId, changes) {
@@ -11,7 +12,7 @@ test("reads All caught up once the last setup steps are skipped", async () => {
   await updateBusiness(businessId, { "setupSteps.firstRequest": true, "setupSteps.logo": true });
   await renderApp({ client: owner });
 
-  await userEvent.press(await screen.findByRole("button", { name: "Skip: Invite your team" }));
+  await pressButton("Skip: Invite your team");
 
   expect(await screen.findByText("All caught up")).toBeOnTheScreen();
 });

@@ -60,7 +60,7 @@ test("shows the support address in a signed-out report", async () => {
   const app = await renderApp();
   await userEvent.press(screen.getByRole("button", { name: "Help" }));
 
-  await userEvent.press(await screen.findByRole("button", { name: "Report a problem" }));
+  await pressButton("Report a problem");
 
   await screen.findByText("We’ll send your report after you sign in.");
   expect(screen.getByText(app.services.config.supportEmail)).toBeOnTheScreen();

@@ -1,9 +1,9 @@
-import { fireEvent, screen, userEvent, waitFor } from "@testing-library/react-native";
+import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { Text as SvgText } from "react-native-svg";
 import { mapWeekdays } from "sentby-functions/contracts/openingHours.js";
 import { listMonths } from "../../src/screens/signed-in/Insights/monthlySeries";
 import { backend } from "../support/app/backend";
-import { fillField, pressButton, pressSwitch } from "../support/app/interactions";
+import { fillField, pressButton, pressControl, pressSwitch } from "../support/app/interactions";
 import { renderApp } from "../support/app/renderApp";
 
 async function pickTime(fieldName, time) {
@@ -20,7 +20,7 @@ describe("Business profile", () => {
     await fillField("Website", "Cedar.example");
     await pressButton(/^Time zone, Pacific/);
     await fillField("Time zone, city or country", "phoenix");
-    await userEvent.press(await screen.findByRole("radio", { name: "Mountain Time (Phoenix)" }));
+    await pressControl("radio", "Mountain Time (Phoenix)");
 
     await pressButton("Save");
 

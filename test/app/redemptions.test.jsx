@@ -1,7 +1,7 @@
-import { fireEvent, screen, userEvent } from "@testing-library/react-native";
+import { fireEvent, screen } from "@testing-library/react-native";
 import { createFakeServices } from "../../dev/fakes/app/createFakeServices";
 import { backend } from "../support/app/backend";
-import { fillField, pressButton } from "../support/app/interactions";
+import { fillField, pressButton, pressControl } from "../support/app/interactions";
 import { renderApp } from "../support/app/renderApp";
 import { createDealFixture, DEAL_INPUT } from "../support/deals";
 
@@ -78,7 +78,7 @@ describe("Redemptions", () => {
     await pressButton("Decline code");
     await screen.findByText("No codes waiting");
     await pressButton("History");
-    await userEvent.press(await screen.findByRole("tab", { name: "Declined" }));
+    await pressControl("tab", "Declined");
 
     expect(await screen.findByText("Priya Nair")).toBeOnTheScreen();
   });

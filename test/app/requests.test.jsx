@@ -1,10 +1,9 @@
 import { screen, userEvent, waitFor } from "@testing-library/react-native";
 import { backend } from "../support/app/backend";
-import { fillField, pressButton, waitForRoute } from "../support/app/interactions";
+import { fillField, pressButton, pressControl, waitForRoute } from "../support/app/interactions";
 import { renderApp } from "../support/app/renderApp";
 import { addFailedRequest, findTimeZoneAtHour } from "../support/requests";
 
-const pressControl = async (role, name) => userEvent.press(await screen.findByRole(role, { name }));
 const createFixtureAtHour = (hour) =>
   backend.createBusinessFixture({ timeZone: findTimeZoneAtHour(hour) });
 

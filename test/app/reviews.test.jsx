@@ -2,7 +2,7 @@ import { act, screen, userEvent, waitFor } from "@testing-library/react-native";
 import { setAppearance } from "../../src/store/preferencesSlice";
 import { lightTheme } from "../../src/utils/theme";
 import { backend } from "../support/app/backend";
-import { pressButton } from "../support/app/interactions";
+import { pressButton, pressControl } from "../support/app/interactions";
 import { renderApp, TABLET_WINDOW } from "../support/app/renderApp";
 
 // A Profiler around each real row records the review id of every commit inside that row.
@@ -20,10 +20,6 @@ jest.mock("../../src/screens/signed-in/Reviews/ReviewCard", () => {
 });
 
 const REVIEW_TEXT = "Luis found the leak in ten minutes.";
-
-async function pressControl(role, name) {
-  await userEvent.press(await screen.findByRole(role, { name }));
-}
 
 async function createReviewFixture({ isApproved = false } = {}) {
   const fixture = await backend.createEmptyBusinessFixture();

@@ -1,5 +1,6 @@
 import { screen, userEvent, waitFor } from "@testing-library/react-native";
 import { backend } from "../../support/app/backend";
+import { pressButton } from "../../support/app/interactions";
 import { renderApp } from "../../support/app/renderApp";
 
 test("acceptance check 9: switching from the personal account opens the business's Home without a new sign-in", async () => {
@@ -8,7 +9,7 @@ test("acceptance check 9: switching from the personal account opens the business
   const { auth } = app.services.firebase;
   const authUser = auth.currentUser;
 
-  await userEvent.press(await screen.findByRole("button", { name: "Switch account, Personal" }));
+  await pressButton("Switch account, Personal");
   await userEvent.press(
     await screen.findByRole("button", { name: "Cedar Plumbing, Owner · Plumber" }),
   );

@@ -1,6 +1,7 @@
-import { screen, userEvent, waitFor } from "@testing-library/react-native";
+import { screen, waitFor } from "@testing-library/react-native";
 import { FUNCTIONS_BASE_URL } from "../../../dev/backend/addresses";
 import { backend } from "../../support/app/backend";
+import { pressButton } from "../../support/app/interactions";
 import { renderApp } from "../../support/app/renderApp";
 
 const POST = { type: "post", title: "New van", body: "It is blue." };
@@ -40,7 +41,7 @@ test("acceptance check 6: Publish now makes a post live and notifies who opted i
   const { owner, expectLiveAndNotified } = await createScheduledPostFixture();
   await renderApp({ client: owner, route: "Posts" });
 
-  await userEvent.press(await screen.findByRole("button", { name: "Publish now" }));
+  await pressButton("Publish now");
 
   expect(await screen.findByRole("tab", { name: "Live, 1" })).toBeOnTheScreen();
   await expectLiveAndNotified();
@@ -62,7 +63,7 @@ test("acceptance check 8: without the permission, Publish is disabled and a call
   const pro = await addMember({ permissionNames: ["requestReviews", "confirmDeals"] });
   const app = await renderApp({ client: pro, route: "Posts" });
 
-  await userEvent.press(await screen.findByRole("button", { name: "New post" }));
+  await pressButton("New post");
   const response = await postOperation(app, "createContent", { businessId, ...POST });
 
   expect(await screen.findByRole("button", { name: "Preview and publish" })).toBeDisabled();

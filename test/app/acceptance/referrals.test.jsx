@@ -1,5 +1,6 @@
-import { screen, userEvent } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 import { backend } from "../../support/app/backend";
+import { pressControl } from "../../support/app/interactions";
 import { renderApp } from "../../support/app/renderApp";
 
 test("acceptance check 2: lists the referrer named by three answers first, with count 3", async () => {
@@ -12,7 +13,7 @@ test("acceptance check 2: lists the referrer named by three answers first, with 
   }
   await renderApp({ client: owner });
 
-  await userEvent.press(await screen.findByRole("tab", { name: /Referrals/ }));
+  await pressControl("tab", /Referrals/);
 
   const [firstRow, secondRow] = await screen.findAllByRole("button", { name: /, \d+ referral/ });
   expect(firstRow).toHaveAccessibleName(/^Maria Okafor, 3 referrals, top referrer/);

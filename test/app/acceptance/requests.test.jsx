@@ -2,7 +2,7 @@ import { screen, userEvent, waitFor } from "@testing-library/react-native";
 import { Platform } from "react-native";
 import { formatDate } from "sentby-functions/contracts/formatting.js";
 import { backend } from "../../support/app/backend";
-import { pressButton, waitForRoute } from "../../support/app/interactions";
+import { pressButton, pressControl, waitForRoute } from "../../support/app/interactions";
 import { renderApp } from "../../support/app/renderApp";
 import { findTimeZoneAtHour } from "../../support/requests";
 
@@ -22,7 +22,7 @@ test("acceptance check 4: an email request to a new customer arrives and is pend
   const [message] = await backend.listInboxMessages(email);
   expect(message.text).toMatch(/Hi Tessa, thanks for choosing Cedar Plumbing.*\/r\/[\w-]{22}/s);
   await app.navigate("Reviews");
-  await userEvent.press(await screen.findByRole("tab", { name: /Requests pending/ }));
+  await pressControl("tab", /Requests pending/);
   const row = await screen.findByRole("button", { name: /^Emailed by Olivia · today/ });
   await waitFor(() => expect(row).toHaveTextContent(/Tessa Whitfield.*Sent$/));
 });
@@ -35,7 +35,7 @@ test("acceptance check 5: a text 10 days after a request is blocked with a date 
   const expectedDate = formatDate(backend.clock.getNow(), (await getBusiness()).timeZone);
   await renderApp({ client: owner, route: "RequestReview" });
 
-  await userEvent.press(await screen.findByRole("radio", { name: /Alex Moreno/ }));
+  await pressControl("radio", /Alex Moreno/);
 
   expect(await screen.findByText(new RegExp(`Try after ${expectedDate},`))).toBeOnTheScreen();
   expect(screen.getByRole("button", { name: "Text" })).toBeDisabled();

@@ -2,6 +2,7 @@ import { screen, userEvent, waitFor } from "@testing-library/react-native";
 import { getAwaitingReviewsQuery } from "../../../src/screens/signed-in/Reviews/queries";
 import { getListKey } from "../../../src/store/firestoreQueries";
 import { backend } from "../../support/app/backend";
+import { pressButton } from "../../support/app/interactions";
 import { renderApp } from "../../support/app/renderApp";
 
 const REVIEW_TEXT = "Fair price and solid work.";
@@ -23,7 +24,7 @@ test("acceptance check 1: stars are public at once, and the text after two taps 
   await renderApp({ client: owner });
 
   await userEvent.press(await screen.findByText("1 review to approve"));
-  await userEvent.press(await screen.findByRole("button", { name: "Approve text" }));
+  await pressButton("Approve text");
 
   expect(await screen.findByText("Nothing to approve")).toBeOnTheScreen();
   expect(htmlBeforeApproval).toContain("<strong>4.0</strong>");

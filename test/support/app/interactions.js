@@ -1,11 +1,15 @@
 import { fireEvent, screen, userEvent, waitFor } from "@testing-library/react-native";
 
-export async function pressButton(name) {
-  await userEvent.press(await screen.findByRole("button", { name }));
+export async function pressControl(role, name) {
+  await userEvent.press(await screen.findByRole(role, { name }));
 }
 
-export async function pressSwitch(name) {
-  await userEvent.press(await screen.findByRole("switch", { name }));
+export function pressButton(name) {
+  return pressControl("button", name);
+}
+
+export function pressSwitch(name) {
+  return pressControl("switch", name);
 }
 
 export async function fillField(label, text) {
