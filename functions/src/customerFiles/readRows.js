@@ -1,11 +1,12 @@
 import chardet from "chardet";
-import { orderBy } from "es-toolkit";
+import { orderBy, sumBy } from "es-toolkit";
 import iconv from "iconv-lite";
 import Papa from "papaparse";
 import { readSheet } from "read-excel-file/node";
 import { MAX_IMPORT_COLUMN_COUNT } from "../contracts/operations/customerFiles.js";
 import { createFieldRefusal } from "../core/refusals.js";
 import { countKnownHeaders, HEADER_SEARCH_ROW_COUNT } from "./columns.js";
+import { isWorkbookWithinLimits, MAX_UNPACKED_BYTES } from "./workbookLimits.js";
 
 const DELIMITERS = [",", ";", "\t", "|"];
 const XLSX_SIGNATURE = "504b0304";
@@ -20,11 +21,23 @@ function createUnreadableFileRefusal() {
   return createFileRefusal("file_unreadable", message);
 }
 
+function createOversizedWorkbookRefusal() {
+  const message =
+    "That workbook is too big to read. Copy just your customer list into a new file and try again.";
+  return createFileRefusal("workbook_too_large", message);
+}
+
 async function readWorkbookRows(bytes) {
-  const rows = await readSheet(bytes, { parseNumber: (text) => text }).catch(() =>
-    Promise.reject(createUnreadableFileRefusal()),
-  );
-  return rows.map((cells) => cells.map((cell) => String(cell ?? "")));
+  const rejectAsUnreadable = () => Promise.reject(createUnreadableFileRefusal());
+  const isWithinLimits = await isWorkbookWithinLimits(bytes).catch(rejectAsUnreadable);
+  if (!isWithinLimits) throw createOversizedWorkbookRefusal();
+
+  const options = { parseNumber: (text) => text, trim: false };
+  const rows = await readSheet(bytes, options).catch(rejectAsUnreadable);
+  // Any number of cells can repeat one shared string, which the file holds once.
+  const textLength = sumBy(rows, (cells) => sumBy(cells, (cell) => cell?.length ?? 0));
+  if (textLength > MAX_UNPACKED_BYTES) throw createOversizedWorkbookRefusal();
+  return rows;
 }
 
 /** Returns the delimiter that reveals the header. Title rows mislead papaparse's own guess. */
@@ -60,10 +73,8 @@ export async function readRows(bytes) {
   const signature = bytes.toString("hex", 0, 4);
   if (signature === XLS_SIGNATURE) throw createUnreadableFileRefusal();
   const rows = signature === XLSX_SIGNATURE ? await readWorkbookRows(bytes) : readCsvRows(bytes);
-  return rows
-    .map((cells, index) => ({
-      rowNumber: index + 1,
-      cells: cells.slice(0, MAX_IMPORT_COLUMN_COUNT).map((cell) => cell.trim()),
-    }))
-    .filter(({ cells }) => cells.some(Boolean));
+  return rows.flatMap((row, index) => {
+    const cells = row.slice(0, MAX_IMPORT_COLUMN_COUNT).map((cell) => String(cell ?? "").trim());
+    return cells.some(Boolean) ? [{ rowNumber: index + 1, cells }] : [];
+  });
 }
