@@ -39,5 +39,5 @@ test("gives the time of a cooldown that ends today", () => {
 
   const text = formatCooldownEnd(Date.parse("2027-01-31T14:15:00-08:00"), TIME_ZONE, now);
 
-  expect(text).toBe("today, 2:15 PM");
+  expect(text).toBe("today, 2:15\u00A0PM");
 });

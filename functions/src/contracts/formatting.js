@@ -27,9 +27,9 @@ export function formatDate(instant, timeZone, now = Date.now()) {
   return toDateTime(instant, timeZone).toFormat(isNear ? "LLL d" : "LLL d, yyyy");
 }
 
-/** "9:00 AM" */
+/** "9:00 AM", with a no-break space. That is outside GSM-7, so keep it out of text messages. */
 export function formatTime(instant, timeZone) {
-  return toDateTime(instant, timeZone).toFormat("h:mm a");
+  return toDateTime(instant, timeZone).toFormat("h:mm\u00A0a");
 }
 
 /** "Dec 2026" */

@@ -84,7 +84,7 @@ test("publishes at 7:30 local time after a daylight-saving change", async () => 
 
   const content = await getContent();
   expect(content.status).toBe("live");
-  expect(formatTime(content.publishAt, "America/Los_Angeles")).toBe("7:30 AM");
+  expect(formatTime(content.publishAt, "America/Los_Angeles")).toBe("7:30\u00A0AM");
 });
 
 test("publishes once when scheduled runs overlap", async () => {
