@@ -75,13 +75,49 @@ test("keeps a member whom the removed member invited", async () => {
   expect((await fixture.getRecord("memberships", fixture.invitee.userId)).status).toBe("active");
 });
 
-test("accepts an invitation that version 1.0.0 stored without its sender's id", async () => {
-  const { businessId, invitee, membershipId, getRecord } = await createSentInvitationFixture();
-  await backend.services.firestore
-    .doc(`businesses/${businessId}/memberships/${membershipId}`)
-    .update({ invitedByUserId: FieldValue.delete() });
+test("keeps the invitation of a member with the same name", async () => {
+  const fixture = await createSentInvitationFixture();
+  const namesake = await fixture.addMember({ permissionNames: PERMISSION_NAMES });
+  const { membershipId } = await inviteContact(namesake, createUniqueEmail(), ["publish"]);
 
-  await invitee.acceptInvitation();
+  await removeManager(fixture);
 
-  expect((await getRecord("memberships", invitee.userId)).status).toBe("active");
+  expect((await fixture.getRecord("memberships", membershipId)).status).toBe("invited");
+});
+
+describe("an invitation that version 1.0.0 stored without its sender's id", () => {
+  function deleteSenderId({ businessId }, membershipId) {
+    return backend.services.firestore
+      .doc(`businesses/${businessId}/memberships/${membershipId}`)
+      .update({ invitedByUserId: FieldValue.delete() });
+  }
+
+  test("can be accepted", async () => {
+    const fixture = await createSentInvitationFixture();
+    const { invitee, membershipId, getRecord } = fixture;
+    await deleteSenderId(fixture, membershipId);
+
+    await invitee.acceptInvitation();
+
+    expect((await getRecord("memberships", invitee.userId)).status).toBe("active");
+  });
+
+  test("is revoked when its sender is removed", async () => {
+    const fixture = await createSentInvitationFixture();
+    await deleteSenderId(fixture, fixture.membershipId);
+
+    await removeManager(fixture);
+
+    await expect(fixture.invitee.acceptInvitation()).rejects.toMatchObject({ code: "not-found" });
+  });
+
+  test("is kept when another member is removed", async () => {
+    const fixture = await createSentInvitationFixture();
+    const { membershipId } = await inviteContact(fixture.owner, createUniqueEmail());
+    await deleteSenderId(fixture, membershipId);
+
+    await removeManager(fixture);
+
+    expect((await fixture.getRecord("memberships", membershipId)).status).toBe("invited");
+  });
 });
