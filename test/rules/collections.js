@@ -23,6 +23,7 @@ export const SERVER_ONLY_BUSINESS_COLLECTIONS = [
   "consumerLinks",
   "contactStates",
   "dailyMessageCounts",
+  "deletedContent",
   "fanOutJobs",
   "followers",
   "images",
