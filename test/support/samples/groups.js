@@ -13,7 +13,7 @@ async function createJoinableGroupId({ owner, addGroup, listRecords }) {
   return addGroup();
 }
 
-export async function createJoinedGroupId(fixture) {
+async function createJoinedGroupId(fixture) {
   const groupId = await createJoinableGroupId(fixture);
   await joinGroup(fixture, fixture.owner, groupId);
   return groupId;
