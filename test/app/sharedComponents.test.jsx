@@ -1,5 +1,7 @@
 import { act, fireEvent, screen, userEvent, waitFor } from "@testing-library/react-native";
-import { FlatList } from "react-native";
+import { useState } from "react";
+import { FlatList, ScrollView } from "react-native";
+import ChipTabs from "../../src/components/composites/ChipTabs";
 import ListDetail from "../../src/components/composites/ListDetail";
 import PagedList from "../../src/components/composites/PagedList";
 import SegmentedControl from "../../src/components/composites/SegmentedControl";
@@ -86,6 +88,27 @@ describe("a tab", () => {
     expect(screen.getByRole("tab", { name: "Ended" })).toHaveAccessibilityValue({
       text: "tab, 2 of 2",
     });
+  });
+
+  test("scrolls into view when it is selected from outside its row", async () => {
+    const options = ["Live", "Ended"].map((label) => ({ value: label, label }));
+    function TabsScreen() {
+      const [value, setValue] = useState("Ended");
+      return (
+        <>
+          <ChipTabs options={options} value={value} />
+          <Button label="Show live" onPress={() => setValue("Live")} />
+        </>
+      );
+    }
+    await renderScreens({ Tabs: TabsScreen });
+    const layoutEvent = { nativeEvent: { layout: { x: 16 } } };
+    fireEvent(screen.getByRole("tab", { name: "Live" }), "layout", layoutEvent);
+    const scrollTo = jest.spyOn(ScrollView.prototype, "scrollTo").mockClear();
+
+    await pressButton("Show live");
+
+    expect(scrollTo).toHaveBeenCalledWith({ x: 0, animated: true });
   });
 
   test("scrolls its list to the top when pressed again", async () => {

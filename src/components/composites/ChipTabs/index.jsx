@@ -1,4 +1,4 @@
-import { useRef } from "react";
+import { useEffect, useEffectEvent, useRef } from "react";
 import { ScrollView, StyleSheet } from "react-native";
 import { useReducedMotion } from "react-native-reanimated";
 import { spacing } from "../../../utils/theme";
@@ -13,20 +13,20 @@ export default function ChipTabs({ label, options, value, onChange }) {
   const offsetsRef = useRef({});
   const isMotionReduced = useReducedMotion();
 
-  function scrollToOption(optionValue, animated) {
-    const x = Math.max((offsetsRef.current[optionValue] ?? 0) - SCROLL_MARGIN, 0);
-    scrollRef.current?.scrollTo({ x, animated });
+  function scrollToSelection(animated) {
+    const offset = offsetsRef.current[value];
+    if (offset === undefined) return;
+    scrollRef.current?.scrollTo({ x: Math.max(offset - SCROLL_MARGIN, 0), animated });
   }
 
   function handleLayout(optionValue, event) {
     offsetsRef.current[optionValue] = event.nativeEvent.layout.x;
-    if (optionValue === value) scrollToOption(optionValue, false);
+    if (optionValue === value) scrollToSelection(false);
   }
 
-  function handlePress(optionValue) {
-    scrollToOption(optionValue, !isMotionReduced);
-    onChange(optionValue);
-  }
+  // `value` also changes without a press, as when another screen opens one of the tabs.
+  const handleValueChange = useEffectEvent(() => scrollToSelection(!isMotionReduced));
+  useEffect(() => handleValueChange(), [value]);
 
   return (
     <ScrollView
@@ -48,7 +48,7 @@ export default function ChipTabs({ label, options, value, onChange }) {
           icon={option.icon}
           selected={option.value === value}
           onLayout={(event) => handleLayout(option.value, event)}
-          onPress={() => handlePress(option.value)}
+          onPress={() => onChange(option.value)}
         />
       ))}
     </ScrollView>
