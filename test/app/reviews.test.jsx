@@ -2,8 +2,8 @@ import { act, screen, userEvent, waitFor } from "@testing-library/react-native";
 import { setAppearance } from "../../src/store/preferencesSlice";
 import { lightTheme } from "../../src/utils/theme";
 import { backend } from "../support/app/backend";
-import { pressButton, pressControl } from "../support/app/interactions";
-import { renderApp, TABLET_WINDOW } from "../support/app/renderApp";
+import { fillField, pressButton, pressControl } from "../support/app/interactions";
+import { PHONE_WINDOW, renderApp, TABLET_WINDOW } from "../support/app/renderApp";
 
 // A Profiler around each real row records the review id of every commit inside that row.
 const mockRenderedReviewIds = new Set();
@@ -92,6 +92,24 @@ test("shows the next review beside the list after an approval on a tablet", asyn
 
   expect(await screen.findByText(/Dana’s stars are already public/)).toBeOnTheScreen();
 });
+
+test.each([
+  ["report", "Report", /^Anything we should know/, PHONE_WINDOW],
+  ["reply", /Reply publicly/, "Your reply", TABLET_WINDOW],
+])(
+  "keeps a typed %s when a teammate approves the review",
+  async (_formName, buttonName, label, window) => {
+    const { owner, reviewId } = await createReviewFixture();
+    await renderApp({ client: owner, route: "Reviews", window });
+    await pressButton(buttonName);
+    await fillField(label, "We came back the next day");
+
+    await owner.approveReviewText({ reviewId });
+
+    await screen.findByText("Nothing to approve", { includeHiddenElements: true });
+    expect(screen.getByLabelText(label)).toHaveDisplayValue("We came back the next day");
+  },
+);
 
 test("shows who requested a review and who sent the customer", async () => {
   const { owner, customer, addCustomer } = await backend.createBusinessFixture();

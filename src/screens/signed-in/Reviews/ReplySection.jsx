@@ -10,13 +10,14 @@ import ButtonRow from "../../../components/primitives/ButtonRow";
 import Card from "../../../components/primitives/Card";
 import Text from "../../../components/primitives/Text";
 import { useAccount } from "../../../store/hooks/useAccount";
-import { useDisclosure } from "../../../utils/useDisclosure";
 import ReplySheet from "./ReplySheet";
+import { useOpenReviewSheet } from "./ReviewSheetHost";
 
 export default function ReplySection({ review }) {
   const { business, timeZone } = useAccount();
   const deleteOperation = useConfirmedOperation("deleteReviewReply");
-  const replySheet = useDisclosure();
+  const openSheet = useOpenReviewSheet();
+  const openReplySheet = () => openSheet({ component: ReplySheet, review });
   const { reply } = review;
   const { blocker } = deleteOperation;
   const logo = <Avatar square name={business.name} imageUrl={business.logoUrl} />;
@@ -35,50 +36,48 @@ export default function ReplySection({ review }) {
     );
   }
 
-  return (
-    <>
-      {reply ? (
-        <Card>
-          <ListRow
-            padded={false}
-            leading={logo}
-            title="Your public reply"
-            subtitle={`${reply.authorName} · ${formatDay(reply.repliedAt, timeZone)}`}
-          />
-          <Text selectable>{reply.text}</Text>
-          {deleteOperation.error ? <OperationNotice operation={deleteOperation} /> : null}
-          <ButtonRow>
-            <Button
-              variant="tonal"
-              label="Edit reply"
-              icon="create-outline"
-              disabled={Boolean(blocker)}
-              hint={blocker?.message}
-              onPress={replySheet.open}
-            />
-            <OperationButton
-              operation={deleteOperation}
-              variant="danger"
-              label="Delete"
-              onPress={deleteReply}
-            />
-          </ButtonRow>
-        </Card>
-      ) : (
-        <Card padded={false}>
-          <ListRow
-            leading={logo}
-            title="Reply publicly"
-            titleTone={blocker ? "secondary" : "primary"}
-            subtitle="Shown under this review on your page"
-            chevron
+  if (reply) {
+    return (
+      <Card>
+        <ListRow
+          padded={false}
+          leading={logo}
+          title="Your public reply"
+          subtitle={`${reply.authorName} · ${formatDay(reply.repliedAt, timeZone)}`}
+        />
+        <Text selectable>{reply.text}</Text>
+        {deleteOperation.error ? <OperationNotice operation={deleteOperation} /> : null}
+        <ButtonRow>
+          <Button
+            variant="tonal"
+            label="Edit reply"
+            icon="create-outline"
             disabled={Boolean(blocker)}
             hint={blocker?.message}
-            onPress={replySheet.open}
+            onPress={openReplySheet}
           />
-        </Card>
-      )}
-      {replySheet.isOpen ? <ReplySheet review={review} onClose={replySheet.close} /> : null}
-    </>
+          <OperationButton
+            operation={deleteOperation}
+            variant="danger"
+            label="Delete"
+            onPress={deleteReply}
+          />
+        </ButtonRow>
+      </Card>
+    );
+  }
+  return (
+    <Card padded={false}>
+      <ListRow
+        leading={logo}
+        title="Reply publicly"
+        titleTone={blocker ? "secondary" : "primary"}
+        subtitle="Shown under this review on your page"
+        chevron
+        disabled={Boolean(blocker)}
+        hint={blocker?.message}
+        onPress={openReplySheet}
+      />
+    </Card>
   );
 }

@@ -8,6 +8,7 @@ import { useDisclosure } from "../../../utils/useDisclosure";
 import { useLayout } from "../../../utils/useLayout";
 import HideTextSheet from "./HideTextSheet";
 import ReportSheet from "./ReportSheet";
+import { useOpenReviewSheet } from "./ReviewSheetHost";
 import ShareImageSheet from "./ShareImageSheet";
 
 const MIN_SINGLE_ROW_WIDTH = 360;
@@ -15,8 +16,7 @@ const MIN_SINGLE_ROW_WIDTH = 360;
 /** The actions that apply to `review`. The screen says once why they are disabled. */
 export default function ReviewActions({ review }) {
   const approveOperation = useOperation("approveReviewText");
-  const hideSheet = useDisclosure();
-  const reportSheet = useDisclosure();
+  const openSheet = useOpenReviewSheet();
   const shareSheet = useDisclosure();
   const { width, isLargeText } = useLayout();
   const isStacked = width < MIN_SINGLE_ROW_WIDTH || isLargeText;
@@ -58,7 +58,7 @@ export default function ReviewActions({ review }) {
         {...secondaryProps}
         label="Hide"
         aria-label="Hide text"
-        onPress={hideSheet.open}
+        onPress={() => openSheet({ component: HideTextSheet, review })}
       />
     ),
     !reported && (
@@ -68,7 +68,7 @@ export default function ReviewActions({ review }) {
         label="Report"
         hideLabel={!isStacked && mainButtons.length > 0}
         icon="flag-outline"
-        onPress={reportSheet.open}
+        onPress={() => openSheet({ component: ReportSheet, review })}
       />
     ),
   ].filter(Boolean);
@@ -84,8 +84,6 @@ export default function ReviewActions({ review }) {
           </ButtonRow>
         ) : null,
       )}
-      {hideSheet.isOpen ? <HideTextSheet review={review} onClose={hideSheet.close} /> : null}
-      {reportSheet.isOpen ? <ReportSheet review={review} onClose={reportSheet.close} /> : null}
       {shareSheet.isOpen ? <ShareImageSheet review={review} onClose={shareSheet.close} /> : null}
     </>
   );

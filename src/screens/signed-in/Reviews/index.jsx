@@ -15,6 +15,7 @@ import { useRequestAction } from "../Requests/useRequestAction";
 import BlockerNotice from "./BlockerNotice";
 import ReviewCard from "./ReviewCard";
 import ReviewDetailBody from "./ReviewDetailBody";
+import ReviewSheetHost from "./ReviewSheetHost";
 import ShareReviewsSheet from "./ShareReviewsSheet";
 import { getEmptyState, getTabOptions, getTabQuery, PUBLISHED_FILTERS } from "./tabs";
 
@@ -83,19 +84,21 @@ export default function Reviews({ navigation, route }) {
         { icon: "share-outline", label: "Share your reviews", onPress: shareSheet.open },
       ]}
     >
-      <ListDetail
-        detail={visibleId && <ReviewDetailBody key={visibleId} reviewId={visibleId} />}
-        prompt={isRequestsTab ? requestsPrompt : REVIEW_PROMPT}
-      >
-        <PagedList
-          list={list}
-          header={header}
-          rowComponent={isRequestsTab ? PendingRequestRow : ReviewCard}
-          rowProps={{ onSelect: select, isBesideDetail: isSplit }}
-          selectedId={isSplit ? visibleId : null}
-          empty={getEmptyState(tab, publishedFilter, requestAction)}
-        />
-      </ListDetail>
+      <ReviewSheetHost>
+        <ListDetail
+          detail={visibleId && <ReviewDetailBody key={visibleId} reviewId={visibleId} />}
+          prompt={isRequestsTab ? requestsPrompt : REVIEW_PROMPT}
+        >
+          <PagedList
+            list={list}
+            header={header}
+            rowComponent={isRequestsTab ? PendingRequestRow : ReviewCard}
+            rowProps={{ onSelect: select, isBesideDetail: isSplit }}
+            selectedId={isSplit ? visibleId : null}
+            empty={getEmptyState(tab, publishedFilter, requestAction)}
+          />
+        </ListDetail>
+      </ReviewSheetHost>
       <ShareReviewsSheet visible={shareSheet.isOpen} onClose={shareSheet.close} />
     </Screen>
   );
