@@ -1,4 +1,4 @@
-import { screen, userEvent, waitFor } from "@testing-library/react-native";
+import { fireEvent, screen, userEvent, waitFor } from "@testing-library/react-native";
 import { backend } from "../support/app/backend";
 import { fillField, pressButton, pressControl, waitForRoute } from "../support/app/interactions";
 import { renderApp } from "../support/app/renderApp";
@@ -205,4 +205,19 @@ test("previews the request message while it is edited, and saves it", async () =
   await pressButton("Save message");
   await screen.findByText("Message saved");
   expect((await getBusiness()).requestMessage).toBe("Thanks, {first name}");
+});
+
+test.each([
+  ["Thanks for calling", "Thanks {first name} for calling"],
+  ["Thanks , call us", "Thanks {first name}, call us"],
+])("spaces a placeholder inserted after the first word of %p", async (message, expectedMessage) => {
+  const { owner } = await backend.createEmptyBusinessFixture();
+  await renderApp({ client: owner, route: "RequestMessage" });
+  await fillField("Message", message);
+  const selection = { start: "Thanks ".length, end: "Thanks ".length };
+  fireEvent(screen.getByLabelText("Message"), "selectionChange", { nativeEvent: { selection } });
+
+  await pressButton("Insert first name");
+
+  expect(screen.getByLabelText("Message")).toHaveDisplayValue(expectedMessage);
 });

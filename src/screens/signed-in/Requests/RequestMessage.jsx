@@ -23,6 +23,8 @@ import EmailPreview from "./EmailPreview";
 import MessageBubble from "./MessageBubble";
 
 const EXAMPLE_CUSTOMER = { name: "Alex" };
+// A word or another placeholder needs a space before it, and closing punctuation does not.
+const WORD_START_PATTERN = /^[\p{L}\p{N}{(“]/u;
 const PLACEHOLDERS_BY_LABEL = {
   "First name": FIRST_NAME_PLACEHOLDER,
   "Business name": BUSINESS_NAME_PLACEHOLDER,
@@ -50,7 +52,8 @@ export default function RequestMessage({ navigation }) {
   function insertPlaceholder(placeholder) {
     const { start, end } = selection ?? { start: message.length, end: message.length };
     const leadingText = message.slice(0, start).replace(/\S$/, "$& ") + placeholder;
-    setMessage(leadingText + message.slice(end), leadingText.length);
+    const trailingText = message.slice(end).replace(WORD_START_PATTERN, " $&");
+    setMessage(leadingText + trailingText, leadingText.length);
   }
 
   return (
