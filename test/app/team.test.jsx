@@ -113,6 +113,35 @@ describe("team", () => {
     await waitForRoute(app, "AccountPicker");
   });
 
+  test.each([
+    ["manageTeam", 1],
+    ["publish", 0],
+  ])(
+    "removing a member with %s shows %i warnings about invitations",
+    async (permissionName, expectedCount) => {
+      const { owner, addMember } = await backend.createEmptyBusinessFixture();
+      const { userId: membershipId } = await addMember({ permissionNames: [permissionName] });
+      await renderApp({ client: owner, route: "Member", params: { membershipId } });
+
+      await pressButton("Remove from team");
+
+      await screen.findByText(/They lose access/);
+      expect(screen.queryAllByText(/invitations they sent are revoked/)).toHaveLength(
+        expectedCount,
+      );
+    },
+  );
+
+  test("warns a member who manages the team that leaving revokes their invitations", async () => {
+    const { addMember } = await backend.createEmptyBusinessFixture();
+    const member = await addMember({ permissionNames: ["manageTeam"] });
+    await renderApp({ client: member, route: "Member", params: { membershipId: member.userId } });
+
+    await pressButton("Leave team");
+
+    expect(await screen.findByText(/invitations you sent are revoked/)).toBeOnTheScreen();
+  });
+
   test("returns a removed member's open app to the account picker", async () => {
     const { owner, addMember } = await backend.createEmptyBusinessFixture();
     const member = await addMember();

@@ -10,7 +10,7 @@ const LAST_OWNER_TEXT = "You’re the only owner. To leave, make someone else an
 
 /** `useAccountSync` opens the account picker once the membership has ended. */
 export default function LeaveTeamButton() {
-  const { businessId, business, isOwner } = useAccount();
+  const { businessId, business, isOwner, hasPermission } = useAccount();
   const operation = useConfirmedOperation("leaveBusiness");
   const members = useList(isOwner ? getMembersQuery(businessId) : null);
   // With members beyond the first page the count is unknown, and the server decides.
@@ -18,9 +18,12 @@ export default function LeaveTeamButton() {
     !members.hasMore && members.rows.filter(({ role }) => role === "owner").length === 1;
 
   function leaveTeam() {
+    const invitationClause = hasPermission("manageTeam")
+      ? ", and any pending invitations you sent are revoked"
+      : "";
     const dialog = {
       title: `Leave ${business.name}?`,
-      message: "You lose access right away. To come back, you’ll need a new invitation.",
+      message: `You lose access right away${invitationClause}. To come back, you’ll need a new invitation.`,
       confirmLabel: "Leave",
       destructive: true,
     };

@@ -1,4 +1,4 @@
-import { isOwner } from "sentby-functions/contracts/access.js";
+import { hasPermission, isOwner } from "sentby-functions/contracts/access.js";
 import { useConfirmedOperation } from "../../../components/composites/DialogHost/useConfirmedOperation";
 import OperationButton from "../../../components/composites/OperationButton";
 import OperationNotice from "../../../components/composites/OperationNotice";
@@ -23,9 +23,12 @@ export default function MemberActions({ member, name, onRemoved }) {
   }
 
   function removeMember() {
+    const invitationClause = hasPermission(member, "manageTeam")
+      ? ", and any pending invitations they sent are revoked"
+      : "";
     const dialog = {
       title: `Remove ${name}?`,
-      message: `They lose access to ${business.name} right away. Their past work stays, and you can invite them again.`,
+      message: `They lose access to ${business.name} right away${invitationClause}. Their past work stays, and you can invite them again.`,
       confirmLabel: "Remove",
       destructive: true,
     };
