@@ -60,3 +60,11 @@ export const savedDataSlice = createSlice({
 
 export const { saveDocument, saveList, confirmSaved, saveResult, clearSavedData } =
   savedDataSlice.actions;
+
+/** Returns when the document at `path` was last synced, alone or in a saved list, or undefined. */
+export function selectDocumentSavedAt({ savedData }, path) {
+  const listSavedAts = Object.values(savedData.lists)
+    .filter((list) => list.paths.includes(path))
+    .map((list) => list.savedAt);
+  return Math.max(savedData.documentSavedAts[path] ?? 0, ...listSavedAts) || undefined;
+}

@@ -134,6 +134,7 @@ test("searches the saved customers offline and says so", async () => {
   await fillField("Name, phone or email", "(503) 555");
 
   expect(await screen.findByText(/only the 2 customers saved on this phone/)).toBeOnTheScreen();
+  expect(await screen.findByText(/Showing what was saved at/)).toBeOnTheScreen();
   expect(screen.getByText("Ben Carter")).toBeOnTheScreen();
 });
 

@@ -3,16 +3,9 @@ import { useDispatch, useSelector } from "react-redux";
 import { useServices } from "../../services/ServicesContext";
 import { readSnapshot } from "../firestoreQueries";
 import { getReadStatus } from "../getReadStatus";
-import { saveDocument } from "../savedDataSlice";
+import { saveDocument, selectDocumentSavedAt } from "../savedDataSlice";
 import { useIsOnline } from "./useIsOnline";
 import { useListener } from "./useListener";
-
-function selectSavedAt({ savedData }, path) {
-  return (
-    savedData.documentSavedAts[path] ??
-    Object.values(savedData.lists).find((list) => list.paths.includes(path))?.savedAt
-  );
-}
 
 /** Returns the live document at `path`, starting from its saved copy or its row in a saved list. */
 export function useDocument(path) {
@@ -21,7 +14,9 @@ export function useDocument(path) {
   const isOnline = useIsOnline();
   const document = useSelector(({ savedData }) => savedData.documents[path]);
   // Only the offline banner shows it, and selecting it online would re-render on every snapshot.
-  const savedAt = useSelector((state) => (isOnline ? undefined : selectSavedAt(state, path)));
+  const savedAt = useSelector((state) =>
+    isOnline ? undefined : selectDocumentSavedAt(state, path),
+  );
   const { error, retry } = useListener({
     key: path,
     buildTarget: () => doc(firestore, path),

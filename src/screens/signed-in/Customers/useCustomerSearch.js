@@ -5,8 +5,9 @@ import { useAccount } from "../../../store/hooks/useAccount";
 import { useIsOnline } from "../../../store/hooks/useIsOnline";
 import { useList } from "../../../store/hooks/useList";
 import { getCollectionPath } from "../../../store/queries";
+import { selectDocumentSavedAt } from "../../../store/savedDataSlice";
 import { useDebouncedValue } from "../../../utils/useDebouncedValue";
-import { getCustomerSearchQuery } from "./queries";
+import { getCustomerPath, getCustomerSearchQuery } from "./queries";
 
 /** Beyond this many candidates without a match, reading more takes a tap. */
 const MAX_AUTOMATIC_CANDIDATE_COUNT = 40;
@@ -19,11 +20,18 @@ function selectSavedCustomers({ savedData }, businessId) {
     .sort((first, second) => first.nameKey.localeCompare(second.nameKey));
 }
 
+function selectOldestSavedAt(state, businessId, customers) {
+  const savedAts = customers
+    .map(({ id }) => selectDocumentSavedAt(state, getCustomerPath(businessId, id)))
+    .filter(Boolean);
+  return savedAts.length > 0 ? Math.min(...savedAts) : undefined;
+}
+
 /**
  * Returns a `useList` result with the customers that match `searchText`, and `isSearching`, which
- * is false for text with nothing to search for. `isInconclusive` means that `loadMore` may still find
- * a match. Offline, it searches the customers saved on the
- * phone, and `savedCustomerCount` says how many those are.
+ * is false for text with nothing to search for. `isInconclusive` means that `loadMore` may still
+ * find a match. Offline, it searches the customers saved on the phone: `savedCustomerCount` says how
+ * many those are, and `savedAt` when the least recent one was saved.
  */
 export function useCustomerSearch(searchText) {
   const { businessId } = useAccount();
@@ -35,6 +43,7 @@ export function useCustomerSearch(searchText) {
     (state) => (isOnline ? [] : selectSavedCustomers(state, businessId)),
     shallowEqual,
   );
+  const savedAt = useSelector((state) => selectOldestSavedAt(state, businessId, savedCustomers));
   const rows = (isOnline ? list.rows : savedCustomers).filter((row) => matchesSearch(row, text));
 
   // The query returns candidates, so a page without a match does not mean that there is none.
@@ -51,5 +60,11 @@ export function useCustomerSearch(searchText) {
     return { ...search, status, hasMore: false, isInconclusive };
   }
   if (isOnline) return search;
-  return { ...search, status: "ready", hasMore: false, savedCustomerCount: savedCustomers.length };
+  return {
+    ...search,
+    status: "ready",
+    hasMore: false,
+    savedAt,
+    savedCustomerCount: savedCustomers.length,
+  };
 }
