@@ -1,3 +1,12 @@
+/** An outline, as on a selected Card: a tinted fill would hide the row's tinted avatar and badge. */
+export function getSelectedRowStyle({ colors, radius }) {
+  return {
+    borderRadius: radius.card - 1,
+    backgroundColor: colors.background,
+    boxShadow: `inset 0 0 0 2px ${colors.primary}`,
+  };
+}
+
 export function createStyles({ colors, radius, sizes, spacing }) {
   return {
     row: {
@@ -7,12 +16,7 @@ export function createStyles({ colors, radius, sizes, spacing }) {
       minHeight: sizes.touchTarget,
     },
     padded: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
-    // An outline, as on a selected Card: a tinted fill would hide the row's tinted avatar and badge.
-    selected: {
-      borderRadius: radius.card - 1,
-      backgroundColor: colors.background,
-      boxShadow: `inset 0 0 0 2px ${colors.primary}`,
-    },
+    selected: getSelectedRowStyle({ colors, radius }),
     disabled: { opacity: 0.6 },
     texts: { flex: 1, minWidth: 0, gap: 1 },
     trailing: { maxWidth: "45%", alignItems: "flex-end" },

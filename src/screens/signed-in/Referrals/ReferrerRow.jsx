@@ -1,5 +1,6 @@
 import { capitalizeText, formatCount } from "sentby-functions/contracts/formatting.js";
 import { needsThanks } from "sentby-functions/contracts/referrals.js";
+import { getSelectedRowStyle } from "../../../components/composites/ListRow/styles";
 import Avatar from "../../../components/primitives/Avatar";
 import Badge from "../../../components/primitives/Badge";
 import Icon from "../../../components/primitives/Icon";
@@ -21,7 +22,7 @@ export default function ReferrerRow({
   onSelect,
   style,
 }) {
-  const { colors } = useAppTheme();
+  const theme = useAppTheme();
   const isCustomer = tally.referrerCustomerId !== null;
   const name = isCustomer ? tally.referrerName : capitalizeText(tally.referrerName);
   const count = tally[countField];
@@ -39,7 +40,7 @@ export default function ReferrerRow({
       aria-label={labelParts.filter(Boolean).join(", ")}
       aria-selected={selected || undefined}
       onPress={() => onSelect(tally)}
-      style={[styles.referrerRow, selected && { backgroundColor: colors.primaryContainer }, style]}
+      style={[styles.referrerRow, selected && getSelectedRowStyle(theme), style]}
     >
       {isCustomer ? (
         <Avatar name={name} />
