@@ -44,11 +44,11 @@ export function createFakeImagePicker(pickDefaultImage = () => SAMPLE_IMAGE) {
 export function createFakeDocuments(pickDefaultFile = () => null) {
   const { getResult, setResult } = createFakeResult(pickDefaultFile);
   return {
-    async pickSpreadsheet() {
+    async pickSpreadsheet({ maxByteCount }) {
       const file = await getResult();
       if (!file) return null;
       const { name, base64, byteCount = atob(base64).length } = file;
-      return { name, byteCount, readBase64: async () => base64 };
+      return { name, base64: byteCount > maxByteCount ? null : base64 };
     },
     setFile: setResult,
   };

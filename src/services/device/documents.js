@@ -13,17 +13,19 @@ const SPREADSHEET_MIME_TYPES = [
 ];
 
 export const documents = {
-  /** Reads no content until `readBase64`, so that the caller can refuse a large file first. */
-  async pickSpreadsheet() {
+  /** `base64` is null for a file over `maxByteCount`, which is not read into memory. */
+  async pickSpreadsheet({ maxByteCount }) {
     const { canceled, assets } = await getDocumentAsync({
       type: SPREADSHEET_MIME_TYPES,
       copyToCacheDirectory: true,
     });
     if (canceled) return null;
-    const [{ name, size, uri }] = assets;
-    const file = new File(uri);
-    // `file` is the picker's copy in the app's cache.
-    const readBase64 = () => file.base64().finally(() => file.delete());
-    return { name, byteCount: size ?? file.size, readBase64 };
+    const [{ name, uri }] = assets;
+    const cachedCopy = new File(uri);
+    try {
+      return { name, base64: cachedCopy.size > maxByteCount ? null : await cachedCopy.base64() };
+    } finally {
+      cachedCopy.delete();
+    }
   },
 };

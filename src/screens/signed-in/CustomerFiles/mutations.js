@@ -39,13 +39,12 @@ export function useCustomerImport() {
   }
 
   const pickRequest = useRequest(async () => {
-    const pickedFile = await documents.pickSpreadsheet();
+    const pickedFile = await documents.pickSpreadsheet({ maxByteCount: MAX_IMPORT_BYTES });
     if (!pickedFile) return;
-    if (pickedFile.byteCount > MAX_IMPORT_BYTES) throw FILE_TOO_LARGE_ERROR;
-    const base64 = await pickedFile.readBase64();
-    setFile({ name: pickedFile.name, base64 });
+    if (pickedFile.base64 === null) throw FILE_TOO_LARGE_ERROR;
+    setFile(pickedFile);
     setResult(null);
-    await loadPreview(base64, {});
+    await loadPreview(pickedFile.base64, {});
   });
 
   function saveImport() {
