@@ -6,6 +6,7 @@ import { Platform } from "react-native";
 import AreaMap from "./device/AreaMap";
 import { camera } from "./device/camera";
 import CodeScanner from "./device/CodeScanner";
+import { colorScheme } from "./device/colorScheme";
 import { composers } from "./device/composers";
 import { contacts } from "./device/contacts";
 import DateTimePickerAndroid from "./device/DateTimePickerAndroid";
@@ -32,6 +33,7 @@ export function createDeviceServices() {
 
   return {
     camera,
+    colorScheme,
     composers,
     contacts,
     documents,

@@ -12,6 +12,7 @@ import { createFakeScreenCapture } from "./createFakeScreenCapture";
 import { createFakeSecureStore } from "./createFakeSecureStore";
 import { createFakeStorage } from "./createFakeStorage";
 import {
+  createFakeColorScheme,
   createFakeHaptics,
   createFakeKeepAwake,
   createFakeLocale,
@@ -29,6 +30,7 @@ import { SAMPLE_TOWNS } from "./sampleTowns";
 export function createFakeServices() {
   return {
     camera: createFakePermission("camera"),
+    colorScheme: createFakeColorScheme(),
     composers: createFakeComposers(),
     contacts: createFakeContacts(),
     documents: createFakeDocuments(),

@@ -25,6 +25,16 @@ export function createFakeLocale() {
   };
 }
 
+export function createFakeColorScheme() {
+  const colorScheme = {
+    override: "system",
+    setOverride(appearance) {
+      colorScheme.override = appearance;
+    },
+  };
+  return colorScheme;
+}
+
 export function createFakeHaptics() {
   const haptics = {
     successCount: 0,
