@@ -18,6 +18,8 @@ export function createProductionServices() {
     EXPO_PUBLIC_BILLING_MANAGE_URL: process.env.EXPO_PUBLIC_BILLING_MANAGE_URL,
     EXPO_PUBLIC_PLAN_PRICE_LABEL: process.env.EXPO_PUBLIC_PLAN_PRICE_LABEL,
     EXPO_PUBLIC_SUPPORT_EMAIL: process.env.EXPO_PUBLIC_SUPPORT_EMAIL,
+    EXPO_PUBLIC_PRIVACY_POLICY_URL: process.env.EXPO_PUBLIC_PRIVACY_POLICY_URL,
+    EXPO_PUBLIC_TERMS_URL: process.env.EXPO_PUBLIC_TERMS_URL,
   });
   const deviceServices = createDeviceServices();
   const firebase = createFirebaseClient({
@@ -37,6 +39,8 @@ export function createProductionServices() {
       supportEmail: settings.EXPO_PUBLIC_SUPPORT_EMAIL,
       pagesBaseUrl: settings.EXPO_PUBLIC_PAGES_BASE_URL,
       planPriceLabel: settings.EXPO_PUBLIC_PLAN_PRICE_LABEL,
+      privacyPolicyUrl: settings.EXPO_PUBLIC_PRIVACY_POLICY_URL,
+      termsUrl: settings.EXPO_PUBLIC_TERMS_URL,
     },
     createBillingService: (businessId) =>
       createHostedBillingService({

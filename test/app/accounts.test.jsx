@@ -1,5 +1,8 @@
 import { screen, waitFor } from "@testing-library/react-native";
+import { Appearance } from "react-native";
 import { createPermissions } from "sentby-functions/contracts/access.js";
+import { createFakeServices } from "../../dev/fakes/app/createFakeServices";
+import { colorScheme } from "../../src/services/device/colorScheme";
 import { backend } from "../support/app/backend";
 import { fillField, pressButton, pressControl, waitForRoute } from "../support/app/interactions";
 import { renderApp } from "../support/app/renderApp";
@@ -175,6 +178,18 @@ describe("settings", () => {
     expect(await screen.findByText("Pat Lee")).toBeOnTheScreen();
   });
 
+  test("applies each chosen appearance to native views", async () => {
+    const setColorScheme = jest.spyOn(Appearance, "setColorScheme");
+    const device = { ...createFakeServices(), colorScheme };
+    const client = await backend.createUser();
+    await renderApp({ client, device, isPersonal: true, route: "Settings" });
+
+    await pressControl("tab", "Dark");
+    await pressControl("tab", "System");
+
+    expect(setColorScheme.mock.calls).toEqual([["unspecified"], ["dark"], ["unspecified"]]);
+  });
+
   test("adds a mobile number that a texted code proves", async () => {
     const lineNumber = String(Date.now()).slice(-4);
     await renderApp({ client: await backend.createUser(), isPersonal: true, route: "Settings" });
@@ -185,5 +200,26 @@ describe("settings", () => {
     await fillField("Six-digit code", await readInboxCode(`1971555${lineNumber}@sms.test`));
 
     expect(await screen.findByText(`(971) 555-${lineNumber}`)).toBeOnTheScreen();
+  });
+});
+
+describe("legal links", () => {
+  test("open the privacy policy before sign-in", async () => {
+    const { services } = await renderApp();
+
+    await pressControl("link", "Privacy policy");
+
+    expect(services.links.calls).toEqual([{ type: "page", url: services.config.privacyPolicyUrl }]);
+  });
+
+  test.each(["Subscription", "Settings"])("omit a page without a URL on %s", async (routeName) => {
+    const { owner } = await backend.createEmptyBusinessFixture();
+    const app = await renderApp({ client: owner });
+    delete app.services.config.privacyPolicyUrl;
+
+    await app.navigate(routeName);
+
+    expect(await screen.findByRole("link", { name: /Terms of use/ })).toBeOnTheScreen();
+    expect(screen.queryByText("Privacy policy")).toBeNull();
   });
 });

@@ -36,6 +36,8 @@ export function createEmulatorServices({ host = "127.0.0.1", openPage, ...client
       supportEmail: "support@sentby.example",
       pagesBaseUrl: `${functionsUrl}/servePages`,
       planPriceLabel: "$29",
+      privacyPolicyUrl: "https://sentby.example/privacy",
+      termsUrl: "https://sentby.example/terms",
     },
     createPushService: (userId) => createInboxPushService({ userId, firestore }),
     ...createFakeBilling({ firestore, billingUrl: `${functionsUrl}/serveFakeBilling`, openPage }),

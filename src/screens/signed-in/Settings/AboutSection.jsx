@@ -3,6 +3,7 @@ import ListRow from "../../../components/composites/ListRow";
 import Section from "../../../components/composites/Section";
 import IconTile from "../../../components/primitives/IconTile";
 import { useServices } from "../../../services/ServicesContext";
+import { useLegalLinks } from "../../../utils/useLegalLinks";
 import { useOpenPage } from "../../../utils/useOpenPage";
 import { useOpenUrl } from "../../../utils/useOpenUrl";
 
@@ -12,6 +13,7 @@ export default function AboutSection() {
   const { config } = useServices();
   const openUrl = useOpenUrl();
   const openPage = useOpenPage();
+  const legalLinks = useLegalLinks();
 
   return (
     <Section title="About">
@@ -23,6 +25,16 @@ export default function AboutSection() {
           subtitle={config.supportEmail}
           onPress={() => openUrl("mailto", config.supportEmail)}
         />
+        {legalLinks.map(({ label, icon, onPress }) => (
+          <ListRow
+            key={label}
+            chevron
+            role="link"
+            leading={<IconTile icon={icon} />}
+            title={label}
+            onPress={onPress}
+          />
+        ))}
         <ListRow
           chevron
           leading={<IconTile icon="map-outline" />}

@@ -1,5 +1,6 @@
 import { useEffect, useState } from "react";
 import { useDispatch } from "react-redux";
+import LegalLinks from "../../../components/composites/LegalLinks";
 import OperationButton from "../../../components/composites/OperationButton";
 import OperationNotice from "../../../components/composites/OperationNotice";
 import Screen from "../../../components/composites/Screen";
@@ -57,6 +58,7 @@ export default function Subscription({ navigation }) {
       ) : null}
       <PlanCard statusDetails={statusDetails} />
       <PlanFeatures />
+      <LegalLinks />
     </Screen>
   );
 }

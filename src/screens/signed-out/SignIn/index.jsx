@@ -3,6 +3,7 @@ import { codeRequestSchema } from "sentby-functions/contracts/oneTimeCodes.js";
 import Form from "../../../components/composites/Form";
 import FormSubmitButton from "../../../components/composites/FormSubmitButton";
 import FormTextField from "../../../components/composites/FormTextField";
+import LegalLinks from "../../../components/composites/LegalLinks";
 import Stack from "../../../components/primitives/Stack";
 import Text from "../../../components/primitives/Text";
 import { useServices } from "../../../services/ServicesContext";
@@ -56,6 +57,7 @@ export default function SignIn({ navigation }) {
         />
         <FormSubmitButton hideOffline form={form} label="Send code" />
       </Form>
+      <LegalLinks />
     </SignInLayout>
   );
 }
