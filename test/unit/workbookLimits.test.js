@@ -47,10 +47,18 @@ test("refuses a workbook whose cells repeat one shared string past the limit", a
   await expect(readRows(workbook)).rejects.toMatchObject(TOO_LARGE);
 });
 
-test("refuses a workbook with a value in Excel's last cell", async () => {
-  const workbook = await createWorkbookWithSheet(
-    '<row r="1048576"><c r="XFD1048576"><v>1</v></c></row>',
-  );
+test.each([
+  ["a value in Excel's last cell", '<row r="1048576"><c r="XFD1048576"><v>1</v></c></row>'],
+  [
+    "a far-away value under a prefix",
+    '<row r="1000"><c r="A1000" x:r="XFD1000"><v>1</v></c></row>',
+  ],
+  [
+    "one wide row and many empty ones",
+    `<row><c r="XFD1"><v>1</v></c></row>${"<row/>".repeat(1000)}`,
+  ],
+])("refuses a workbook with %s", async (_, rowsXml) => {
+  const workbook = await createWorkbookWithSheet(rowsXml);
 
   await expect(readRows(workbook)).rejects.toMatchObject(TOO_LARGE);
 });

@@ -41,6 +41,11 @@ function unpackXmlFiles(bytes) {
   });
 }
 
+/** Returns the `r` attribute of a row or cell. In read-excel-file, one with a prefix overrides it. */
+function getPosition(attributes) {
+  return attributes[Object.keys(attributes).findLast((name) => name.endsWith(":r")) ?? "r"];
+}
+
 function parseCellAddress(address) {
   const match = CELL_ADDRESS_PATTERN.exec(address);
   if (!match) throw new Error(`Invalid cell address="${address}"`);
@@ -62,9 +67,12 @@ function countSheetCells(xml) {
     isSheet ||= tagName === "sheetData";
     if (!isSheet) return;
     if (tagName === "row") {
-      rowNumber = Math.max(rowNumber + 1, Number(getAttributes().r ?? 0));
+      const declaredRowNumber = Number(getPosition(getAttributes()) ?? 0);
+      rowNumber = Math.max(rowNumber + 1, declaredRowNumber);
+      // read-excel-file pads a row without a number even if it is empty.
+      if (declaredRowNumber === 0) rowCount = rowNumber;
     } else if (tagName === "c") {
-      const address = parseCellAddress(getAttributes().r);
+      const address = parseCellAddress(getPosition(getAttributes()));
       rowNumber = Math.max(rowNumber, address.rowNumber);
       columnNumber = address.columnNumber;
     } else if (tagName === "v" || tagName === "is") {
