@@ -9,13 +9,20 @@ const { clock } = backend;
 const DAY_MS = 86_400_000;
 
 describe("requestRedemption", () => {
-  test("creates a pending redemption with a code that has no look-alike character", async () => {
+  test("returns a code of six characters with no look-alike among them", async () => {
+    const { addRedemption } = await createDealFixture(backend);
+
+    const { code } = await addRedemption();
+
+    expect(code).toMatch(/^[A-Z0-9]{6}$/);
+    expect(code).not.toMatch(/[0O1IL5SBGZ]/);
+  });
+
+  test("creates a pending redemption", async () => {
     const { addRedemption, getRecord, getSummary, contentId } = await createDealFixture(backend);
 
     const { redemptionId, code } = await addRedemption();
 
-    expect(code).toMatch(/^[A-Z0-9]{6}$/);
-    expect(code).not.toMatch(/[0O1IL5SBGZ]/);
     expect(await getRecord("redemptions", redemptionId)).toMatchObject({
       code,
       contentId,

@@ -81,15 +81,17 @@ function recountSummary(records, { isRecent }) {
 }
 
 function recountMonths({ reviews, reviewRequests, referralAnswers }, { formatTime }) {
-  const byMonth = (fieldName) => (record) => formatTime(record[fieldName], "yyyy-LL");
+  const createMonthGetter = (fieldName) => (record) => formatTime(record[fieldName], "yyyy-LL");
   return [
-    mapGroups(reviews, byMonth("createdAt"), (group) => ({
+    mapGroups(reviews, createMonthGetter("createdAt"), (group) => ({
       starCounts: countBy(group, ({ stars }) => stars),
     })),
-    mapGroups(reviewRequests, byMonth("sentAt"), (group) => ({
+    mapGroups(reviewRequests, createMonthGetter("sentAt"), (group) => ({
       requestCounts: countRequestStages(group),
     })),
-    mapGroups(referralAnswers, byMonth("answeredAt"), (group) => ({ referralCount: group.length })),
+    mapGroups(referralAnswers, createMonthGetter("answeredAt"), (group) => ({
+      referralCount: group.length,
+    })),
   ].reduce(toMerged);
 }
 
