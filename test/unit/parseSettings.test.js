@@ -34,3 +34,17 @@ test("removes the trailing slash from the pages address", () => {
 
   expect(settings.EXPO_PUBLIC_PAGES_BASE_URL).toBe("https://reviews.example.com");
 });
+
+describe.each(["EXPO_PUBLIC_PRIVACY_POLICY_URL", "EXPO_PUBLIC_TERMS_URL"])("%s", (variableName) => {
+  test("is optional", () => {
+    const settings = parseSettings({ ...VALID_ENVIRONMENT, [variableName]: "" });
+
+    expect(settings[variableName]).toBeUndefined();
+  });
+
+  test("must use https", () => {
+    const environment = { ...VALID_ENVIRONMENT, [variableName]: "http://example.com" };
+
+    expect(() => parseSettings(environment)).toThrow(`${variableName} must be an https URL`);
+  });
+});
