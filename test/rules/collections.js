@@ -23,7 +23,6 @@ export const SERVER_ONLY_BUSINESS_COLLECTIONS = [
   "consumerLinks",
   "contactStates",
   "dailyMessageCounts",
-  "deletedContent",
   "fanOutJobs",
   "followers",
   "images",

@@ -6,7 +6,7 @@ import {
   getCollection,
   preloadRecord,
 } from "../core/records.js";
-import { createNotFoundRefusal, createRefusal } from "../core/refusals.js";
+import { createRefusal } from "../core/refusals.js";
 import { requireGroup } from "./groupRecords.js";
 
 async function countGroupMemberships(scope) {
@@ -49,6 +49,5 @@ export function preloadGroupMembership(scope) {
 /** Ends a membership or withdraws a request. */
 export async function leaveGroup(scope) {
   const groupMembership = await findRecord(scope, "groupMemberships", scope.input.groupId);
-  if (!groupMembership) throw createNotFoundRefusal("Your business isn’t in this group.");
-  deleteRecord(scope, "groupMemberships", groupMembership);
+  if (groupMembership) deleteRecord(scope, "groupMemberships", groupMembership);
 }
