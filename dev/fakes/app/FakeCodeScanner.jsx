@@ -19,7 +19,7 @@ export default function FakeCodeScanner({ onScan, style }) {
   }
 
   return (
-    <View style={[styles.viewfinder, { backgroundColor: colors.inverseSurface }, style]}>
+    <View style={[styles.viewfinder, { backgroundColor: colors.qrForeground }, style]}>
       <TextInput
         mode="outlined"
         accessibilityLabel="Scanned text"
