@@ -13,7 +13,7 @@ import { leadHandlers } from "./leads/operations.js";
 import { redemptionHandlers } from "./redemptions/operations.js";
 import { reviewHandlers } from "./reviews/operations.js";
 import { teamHandlers, teamPreloaders } from "./team/operations.js";
-import { groupHandlers, groupPreloaders } from "./groups/operations.js";
+import { groupHandlers } from "./groups/operations.js";
 import { deletionHandlers } from "./deletion/operations.js";
 
 /** Maps each name in `operationContracts` to its handler. */
@@ -45,5 +45,4 @@ export const operationPreloaders = {
   ...consumerPreloaders,
   ...referralPreloaders,
   ...teamPreloaders,
-  ...groupPreloaders,
 };

@@ -4,6 +4,7 @@ import { preloadRecord } from "./records.js";
 const COLLECTION_NAMES_BY_INPUT_FIELD = {
   contentId: "content",
   customerId: "customers",
+  groupId: "groupMemberships",
   leadId: "leads",
   membershipId: "memberships",
   redemptionId: "redemptions",

@@ -1,11 +1,5 @@
 import { MAX_GROUPS_PER_BUSINESS } from "../contracts/groups.js";
-import {
-  createRecord,
-  deleteRecord,
-  findRecord,
-  getCollection,
-  preloadRecord,
-} from "../core/records.js";
+import { createRecord, deleteRecord, findRecord, getCollection } from "../core/records.js";
 import { createRefusal } from "../core/refusals.js";
 import { requireGroup } from "./groupRecords.js";
 
@@ -40,10 +34,6 @@ export async function requestToJoinGroup(scope) {
     requestedAt: scope.now,
     joinedAt: null,
   });
-}
-
-export function preloadGroupMembership(scope) {
-  preloadRecord(scope, "groupMemberships", scope.input.groupId);
 }
 
 /** Ends a membership or withdraws a request. */

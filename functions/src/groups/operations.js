@@ -1,6 +1,6 @@
 import { loadGroupDirectory } from "./groupDirectory.js";
 import { followGroup, listFollowedGroups, unfollowGroup } from "./groupFollows.js";
-import { leaveGroup, preloadGroupMembership, requestToJoinGroup } from "./groupMemberships.js";
+import { leaveGroup, requestToJoinGroup } from "./groupMemberships.js";
 import { searchGroups } from "./searchGroups.js";
 
 export const groupHandlers = {
@@ -12,5 +12,3 @@ export const groupHandlers = {
   listFollowedGroups,
   listGroupBusinesses: (scope) => loadGroupDirectory(scope, scope.input),
 };
-
-export const groupPreloaders = { leaveGroup: preloadGroupMembership };

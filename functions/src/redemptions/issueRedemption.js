@@ -55,7 +55,7 @@ export function preloadRedemptionQueries(scope, { contentId, customerId, contact
  */
 export async function issueRedemption(scope, { contentId, customer, contacts, code }) {
   const customerId = isNewRecord(scope, "customers", customer.id) ? null : customer.id;
-  preloadRedemptionQueries(scope, { contentId, customerId, contacts });
+  if (customerId) preloadDealSave(scope, { contentId, customerId });
   const contactKeys = createContactKeys(scope, contentId, contacts);
   const holder = { contentId, customerId, contactKeys };
   const [deal, confirmedRedemption, pendingRedemption] = await Promise.all([

@@ -1,10 +1,9 @@
-import { createRecord, preloadRecord, updateRecord } from "../core/records.js";
+import { createRecord, updateRecord } from "../core/records.js";
 import { requireCustomer } from "../customers/customerRecords.js";
 import { updateTallyIdentity } from "./referrerTallies.js";
 
 export async function addThankYouNote(scope) {
   const { input, user, membership, now } = scope;
-  preloadRecord(scope, "referrers", input.customerId);
   const customer = await requireCustomer(scope, input.customerId);
   const note = createRecord(scope, "thankYouNotes", {
     customerId: customer.id,
