@@ -1,3 +1,4 @@
+import { getBlockerProps } from "../getBlockerProps";
 import { OFFLINE_BLOCKER } from "../requestErrors";
 import { useIsOnline } from "./useIsOnline";
 
@@ -6,6 +7,5 @@ import { useIsOnline } from "./useIsOnline";
  * subscription leaves it enabled, since that screen links to the subscription.
  */
 export function useOfflineProps() {
-  const isOnline = useIsOnline();
-  return { disabled: !isOnline, hint: isOnline ? undefined : OFFLINE_BLOCKER.message };
+  return getBlockerProps(useIsOnline() ? null : OFFLINE_BLOCKER);
 }

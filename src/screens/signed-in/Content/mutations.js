@@ -1,5 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import { useConfirmedOperation } from "../../../components/composites/DialogHost/useConfirmedOperation";
+import { getBlockerProps } from "../../../store/getBlockerProps";
 import { useOfflineProps } from "../../../store/hooks/useOfflineProps";
 import { useOperation } from "../../../store/hooks/useOperation";
 
@@ -23,8 +24,7 @@ export function useContentActions(content, { onDeleted } = {}) {
   const deleteOperation = useConfirmedOperation("deleteContent");
   const contentId = content.id;
   // Editing needs the same permission as deleting, and a draft needs no subscription either.
-  const { blocker } = deleteOperation;
-  const blockerProps = { disabled: Boolean(blocker), hint: blocker?.message };
+  const blockerProps = getBlockerProps(deleteOperation.blocker);
 
   function deleteContent() {
     const dialog = {

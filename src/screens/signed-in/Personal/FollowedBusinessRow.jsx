@@ -4,6 +4,7 @@ import OperationNotice from "../../../components/composites/OperationNotice";
 import SwitchRow from "../../../components/composites/SwitchRow";
 import Avatar from "../../../components/primitives/Avatar";
 import IconButton from "../../../components/primitives/IconButton";
+import { getBlockerProps } from "../../../store/getBlockerProps";
 import { useAccount } from "../../../store/hooks/useAccount";
 import { useSettingRequest } from "./mutations";
 
@@ -42,8 +43,7 @@ export default function FollowedBusinessRow({ row, onUnfollowed }) {
             icon="person-remove-outline"
             label={`Unfollow ${name}`}
             loading={unfollowOperation.isPending}
-            disabled={Boolean(unfollowOperation.blocker)}
-            hint={unfollowOperation.blocker?.message}
+            {...getBlockerProps(unfollowOperation.blocker)}
             onPress={confirmUnfollow}
           />
         }

@@ -4,6 +4,7 @@ import { REDEMPTION_CODE_LENGTH } from "sentby-functions/contracts/redemptionCod
 import Section from "../../../components/composites/Section";
 import Card from "../../../components/primitives/Card";
 import CodeInput from "../../../components/primitives/CodeInput";
+import { getBlockerProps } from "../../../store/getBlockerProps";
 import FoundCodeSheet from "./FoundCodeSheet";
 import LookupProgress from "./LookupProgress";
 import { useCodeLookup } from "./useCodeLookup";
@@ -29,8 +30,7 @@ export default function CodeEntryCard() {
   const scanAction = {
     label: "Scan",
     icon: "scan-outline",
-    disabled: Boolean(operation.blocker),
-    hint: operation.blocker?.message,
+    ...getBlockerProps(operation.blocker),
     onPress: () => navigation.navigate("ScanCode"),
   };
 

@@ -3,6 +3,7 @@ import { formatCount } from "sentby-functions/contracts/formatting.js";
 import { getFirstName } from "sentby-functions/contracts/names.js";
 import ActionSheet from "../../../components/composites/ActionSheet";
 import IconButton from "../../../components/primitives/IconButton";
+import { getBlockerProps } from "../../../store/getBlockerProps";
 import { useAccount } from "../../../store/hooks/useAccount";
 import { useList } from "../../../store/hooks/useList";
 import { useDisclosure } from "../../../utils/useDisclosure";
@@ -65,8 +66,7 @@ export default function MatchActions({ answer, operation }) {
         icon="create-outline"
         label={`Correct who sent ${firstName}`}
         loading={operation.isPending}
-        disabled={Boolean(operation.blocker)}
-        hint={operation.blocker?.message}
+        {...getBlockerProps(operation.blocker)}
         onPress={menu.open}
       />
       <ActionSheet

@@ -9,6 +9,7 @@ import Button from "../../../components/primitives/Button";
 import ButtonRow from "../../../components/primitives/ButtonRow";
 import Card from "../../../components/primitives/Card";
 import Text from "../../../components/primitives/Text";
+import { getBlockerProps } from "../../../store/getBlockerProps";
 import { useAccount } from "../../../store/hooks/useAccount";
 import ReplySheet from "./ReplySheet";
 import { useOpenReviewSheet } from "./ReviewSheetHost";
@@ -52,8 +53,7 @@ export default function ReplySection({ review }) {
             variant="tonal"
             label="Edit reply"
             icon="create-outline"
-            disabled={Boolean(blocker)}
-            hint={blocker?.message}
+            {...getBlockerProps(blocker)}
             onPress={openReplySheet}
           />
           <OperationButton
@@ -74,8 +74,7 @@ export default function ReplySection({ review }) {
         titleTone={blocker ? "secondary" : "primary"}
         subtitle="Shown under this review on your page"
         chevron
-        disabled={Boolean(blocker)}
-        hint={blocker?.message}
+        {...getBlockerProps(blocker)}
         onPress={openReplySheet}
       />
     </Card>
