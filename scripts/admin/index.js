@@ -5,6 +5,7 @@ import { isRefusal } from "sentby-functions/core/refusals.js";
 import { systemClock } from "sentby-functions/services/clock.js";
 import { addBusinessCommands } from "./businessCommands.js";
 import { addGroupCommands } from "./groupCommands.js";
+import { addMigrationCommands } from "./migrationCommands.js";
 import { cleanOutputText } from "./output.js";
 import { addProblemReportCommands } from "./problemReportCommands.js";
 import { addReviewCommands } from "./reviewCommands.js";
@@ -39,6 +40,7 @@ addReviewCommands(program, createAction);
 addGroupCommands(program, createAction);
 addBusinessCommands(program, createAction);
 addProblemReportCommands(program, createAction);
+addMigrationCommands(program, createAction);
 
 try {
   await program.parseAsync();

@@ -26,6 +26,7 @@ export const SERVER_ONLY_BUSINESS_COLLECTIONS = [
   "fanOutJobs",
   "followers",
   "images",
+  "recordIndex",
   "reviewNotificationJobs",
 ];
 

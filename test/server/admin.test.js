@@ -5,6 +5,7 @@ import { fileURLToPath } from "node:url";
 import { execa } from "execa";
 import { FIRESTORE_EMULATOR_HOST } from "../../dev/backend/addresses.js";
 import { SAMPLE_JPEG_BASE64 } from "../../dev/fakes/app/sampleImages.js";
+import { convertToVersion1 } from "../support/server/convertToVersion1.js";
 import { setUpBackend } from "../support/server/setUpBackend.js";
 
 const backend = setUpBackend();
@@ -205,5 +206,35 @@ describe("reports", () => {
       `problemReports/${reportId}/screenshots/screenshot`,
     );
     expect(savedBytes.equals(bytes)).toBe(true);
+  });
+});
+
+describe("migrate", () => {
+  test("migrates a business of version 1", async () => {
+    const fixture = await backend.createBusinessFixture();
+    await convertToVersion1(fixture);
+
+    await runAdmin("migrate");
+
+    expect(await fixture.getBusiness()).toMatchObject({ formatVersion: 2 });
+  });
+
+  test("skips a business that is already migrated", async () => {
+    const { businessId } = await backend.createBusinessFixture();
+
+    const { exitCode, stdout } = await runAdmin("migrate");
+
+    expect({ exitCode, stdout }).toEqual({
+      exitCode: 0,
+      stdout: expect.not.stringContaining(businessId),
+    });
+  });
+
+  test("redoes a migrated business with --all", async () => {
+    const { businessId } = await backend.createBusinessFixture();
+
+    const { stdout } = await runAdmin("migrate", "--all");
+
+    expect(stdout).toContain(businessId);
   });
 });

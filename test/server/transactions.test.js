@@ -13,12 +13,12 @@ function buildNameQuery(scope, name) {
 
 afterEach(() => jest.restoreAllMocks());
 
-test("fetches a preloaded query once", async () => {
+test("fetches a repeated query once", async () => {
   const { businessId, customer } = await createBusinessFixture();
   const getSpy = jest.spyOn(Transaction.prototype, "get");
 
-  const customers = await runBusinessTransaction(services, businessId, (scope) => {
-    scope.transaction.preloadQuery(buildNameQuery(scope, customer.name));
+  const customers = await runBusinessTransaction(services, businessId, async (scope) => {
+    await queryDocuments(scope, buildNameQuery(scope, customer.name));
     return queryDocuments(scope, buildNameQuery(scope, customer.name));
   });
 
@@ -26,11 +26,11 @@ test("fetches a preloaded query once", async () => {
   expect(getSpy).toHaveBeenCalledTimes(1);
 });
 
-test("does not answer a query with the results of a different preloaded one", async () => {
+test("does not answer a query with the results of a different earlier one", async () => {
   const { businessId, customer } = await createBusinessFixture();
 
-  const customers = await runBusinessTransaction(services, businessId, (scope) => {
-    scope.transaction.preloadQuery(buildNameQuery(scope, customer.name));
+  const customers = await runBusinessTransaction(services, businessId, async (scope) => {
+    await queryDocuments(scope, buildNameQuery(scope, customer.name));
     return queryDocuments(scope, buildNameQuery(scope, "Nobody"));
   });
 

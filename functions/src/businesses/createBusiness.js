@@ -1,6 +1,7 @@
 import { parsePhone } from "../core/input.js";
 import { createRecord } from "../core/records.js";
 import { storeImage } from "../images/images.js";
+import { CURRENT_FORMAT_VERSION } from "../migrations/formatVersion.js";
 import { buildActiveMembership } from "../team/membershipRecords.js";
 
 export async function createBusiness(userScope) {
@@ -24,6 +25,7 @@ export async function createBusiness(userScope) {
     subscriptionStatus: "none",
     billingCustomerId: null,
     setupSteps: { profile: true, logo: logo !== null, firstRequest: false, team: false },
+    formatVersion: CURRENT_FORMAT_VERSION,
     createdAt: now,
   });
   createRecord(scope, "memberships", {

@@ -1,8 +1,13 @@
-import { createHmac, randomBytes } from "node:crypto";
+import { createHash, createHmac, randomBytes } from "node:crypto";
 
 /** Returns 128 random bits as 22 URL-safe characters. */
 export function createToken() {
   return randomBytes(16).toString("base64url");
+}
+
+/** Returns a hash of `text` in hex. Use it only where `text` itself is stored for as long. */
+export function createUnkeyedHash(text) {
+  return createHash("sha256").update(text).digest("hex");
 }
 
 /** Returns a keyed hash of `parts` in hex, which is also a valid document id. */

@@ -1,9 +1,10 @@
+import { updateIndex } from "../recordIndex/updateIndex.js";
 import { listCounters } from "../totals/counters.js";
 import { getDocument } from "./documents.js";
 import { createNotFoundRefusal } from "./refusals.js";
 
 // A record is a document in a subcollection of `scope.business`. Every record write goes through
-// this module, which changes the stored totals in the same transaction.
+// this module, which changes the stored totals and the record index in the same transaction.
 
 export function getBusinessReference({ services }, businessId) {
   return services.firestore.collection("businesses").doc(businessId);
@@ -48,6 +49,7 @@ export function createRecord(scope, collectionName, { id, ...fields }) {
   const record = { ...fields, id: reference.id };
   scope.transaction.create(reference, fields);
   incrementCounters(scope, collectionName, record, 1);
+  updateIndex(scope, collectionName, null, record);
   return record;
 }
 
@@ -57,10 +59,12 @@ export function updateRecord(scope, collectionName, record, changes) {
   scope.transaction.update(getCollection(scope, collectionName).doc(record.id), changes);
   incrementCounters(scope, collectionName, record, -1);
   incrementCounters(scope, collectionName, updatedRecord, 1);
+  updateIndex(scope, collectionName, record, updatedRecord);
   return updatedRecord;
 }
 
 export function deleteRecord(scope, collectionName, record) {
   scope.transaction.delete(getCollection(scope, collectionName).doc(record.id));
   incrementCounters(scope, collectionName, record, -1);
+  updateIndex(scope, collectionName, record, null);
 }

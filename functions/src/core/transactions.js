@@ -1,5 +1,5 @@
 import DataLoader from "dataloader";
-import { memoize, noop } from "es-toolkit";
+import { isEqual, memoize, noop } from "es-toolkit";
 import { setWith } from "es-toolkit/compat";
 import { FieldValue, GrpcStatus } from "firebase-admin/firestore";
 import { logger } from "firebase-functions";
@@ -21,6 +21,7 @@ class DeferredTransaction {
   #writes = [];
   #createdPaths = new Set();
   #incrementsByPath = new Map();
+  #transformsByPath = new Map();
   afterCommitCallbacks = [];
 
   constructor(transaction) {
@@ -67,11 +68,6 @@ class DeferredTransaction {
     this.getAll(...references).catch(noop);
   }
 
-  /** Starts `query` beside the running reads. A later `get` of an equal query reports any failure. */
-  preloadQuery(query) {
-    this.get(query).catch(noop);
-  }
-
   isCreating(reference) {
     return this.#createdPaths.has(reference.path);
   }
@@ -100,12 +96,33 @@ class DeferredTransaction {
     this.#incrementsByPath.set(reference.path, entry);
   }
 
+  /**
+   * Replaces the document with `transformFields(fields)`, where null stands for a missing document.
+   * Calls for one document apply in order. `isNew` skips the read of a document that cannot exist.
+   */
+  transform(reference, transformFields, { isNew = false } = {}) {
+    const entry = this.#transformsByPath.get(reference.path) ?? { reference, isNew, callbacks: [] };
+    entry.callbacks.push(transformFields);
+    this.#transformsByPath.set(reference.path, entry);
+    if (!isNew) this.preload(reference);
+  }
+
+  async #resolveTransform({ reference, isNew, callbacks }) {
+    const storedFields = isNew ? null : ((await this.#loadDocument(reference)).data() ?? null);
+    const fields = callbacks.reduce((result, callback) => callback(result), storedFields);
+    if (isEqual(fields, storedFields)) return;
+    if (fields) this.set(reference, fields);
+    else this.delete(reference);
+  }
+
   /** Runs `callback` once, after the commit. The transaction body itself may run several times. */
   afterCommit(callback) {
     this.afterCommitCallbacks.push(callback);
   }
 
-  applyWrites() {
+  async applyWrites() {
+    const transforms = [...this.#transformsByPath.values()];
+    await Promise.all(transforms.map((transform) => this.#resolveTransform(transform)));
     this.#writes.forEach((applyWrite) => applyWrite());
     for (const { reference, amounts } of this.#incrementsByPath.values()) {
       const changedAmounts = Object.entries(amounts).filter(([, amount]) => amount !== 0);
@@ -138,7 +155,7 @@ export async function runTransaction(scope, callback) {
         transaction = new DeferredTransaction(firestoreTransaction);
         try {
           const callbackResult = await callback({ ...scope, transaction, now: clock.getNow() });
-          transaction.applyWrites();
+          await transaction.applyWrites();
           return callbackResult;
         } finally {
           await transaction.closeReads();

@@ -49,7 +49,9 @@ function preloadLeadRecords(scope, lead) {
   preloadRecord(scope, "customers", lead.referrerCustomerId);
   preloadRecord(scope, "referrers", lead.referrerCustomerId);
   // The customer who matched when the lead arrived is the likely match now.
-  if (lead.customerId) preloadRecord(scope, "referralAnswers", lead.customerId);
+  if (!lead.customerId) return;
+  preloadRecord(scope, "customers", lead.customerId);
+  preloadRecord(scope, "referralAnswers", lead.customerId);
 }
 
 async function acceptLead(scope) {

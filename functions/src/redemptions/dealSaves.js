@@ -1,20 +1,22 @@
 import { queryDocuments } from "../core/documents.js";
 import { createRecord, getCollection, isNewRecord, updateRecord } from "../core/records.js";
+import { preloadIndexDocuments } from "../recordIndex/indexDocuments.js";
+import { lookUpIds } from "../recordIndex/lookups.js";
 
-function buildDealSaveQuery(scope, { contentId, customerId }) {
-  return getCollection(scope, "dealSaves")
+export function preloadDealSave(scope, { contentId, customerId }) {
+  preloadIndexDocuments(scope, { contentId, customerId });
+}
+
+export async function hasSavedDeal(scope, { contentId, customerId }) {
+  if (isNewRecord(scope, "customers", customerId)) return false;
+  const keys = [{ contentId, customerId }];
+  const ids = await lookUpIds(scope, { collectionName: "dealSaves", keys });
+  if (ids) return ids.length > 0;
+  const query = getCollection(scope, "dealSaves")
     .where("contentId", "==", contentId)
     .where("customerId", "==", customerId)
     .limit(1);
-}
-
-export function preloadDealSave(scope, ids) {
-  scope.transaction.preloadQuery(buildDealSaveQuery(scope, ids));
-}
-
-export async function hasSavedDeal(scope, ids) {
-  if (isNewRecord(scope, "customers", ids.customerId)) return false;
-  return (await queryDocuments(scope, buildDealSaveQuery(scope, ids))).length > 0;
+  return (await queryDocuments(scope, query)).length > 0;
 }
 
 export function createDealSaveRecord(scope, deal, customer) {

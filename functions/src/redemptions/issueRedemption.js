@@ -4,13 +4,8 @@ import { REDEMPTION_CODE_ALPHABET, REDEMPTION_CODE_LENGTH } from "../contracts/r
 import { createRecord, findRecord, isNewRecord, updateRecord } from "../core/records.js";
 import { createRefusal } from "../core/refusals.js";
 import { requireObtainableDeal } from "./dealAvailability.js";
-import { preloadDealSave, storeDealSave } from "./dealSaves.js";
-import {
-  createContactKeys,
-  findHeldRedemption,
-  findNewestRedemptionByCode,
-  preloadHeldRedemptions,
-} from "./redemptionQueries.js";
+import { storeDealSave } from "./dealSaves.js";
+import { createContactKeys, findHeldRedemption, isCodePending } from "./redemptionQueries.js";
 
 export function createRandomCode() {
   const pickCharacter = () => REDEMPTION_CODE_ALPHABET[randomInt(REDEMPTION_CODE_ALPHABET.length)];
@@ -20,8 +15,7 @@ export function createRandomCode() {
 /** Returns a code that no pending redemption of the business has. */
 export async function createUnusedCode(scope, createCode = createRandomCode) {
   const code = createCode();
-  const redemption = await findNewestRedemptionByCode(scope, code);
-  return redemption?.status === "pending" ? createUnusedCode(scope, createCode) : code;
+  return (await isCodePending(scope, code)) ? createUnusedCode(scope, createCode) : code;
 }
 
 export function createRedemptionRecord(scope, { deal, customer, contactKeys, code }) {
@@ -41,13 +35,6 @@ export function createRedemptionRecord(scope, { deal, customer, contactKeys, cod
   });
 }
 
-/** Starts the queries of `issueRedemption`. `customerId` is null for a customer not yet stored. */
-export function preloadRedemptionQueries(scope, { contentId, customerId, contacts }) {
-  const contactKeys = createContactKeys(scope, contentId, contacts);
-  preloadHeldRedemptions(scope, { contentId, customerId, contactKeys });
-  if (customerId) preloadDealSave(scope, { contentId, customerId });
-}
-
 /**
  * Saves the deal for `customer` and returns their pending redemption, creating it with `code`, a
  * result of `createUnusedCode`, if they have none. `contacts` are the normalized contacts that the
@@ -55,7 +42,6 @@ export function preloadRedemptionQueries(scope, { contentId, customerId, contact
  */
 export async function issueRedemption(scope, { contentId, customer, contacts, code }) {
   const customerId = isNewRecord(scope, "customers", customer.id) ? null : customer.id;
-  if (customerId) preloadDealSave(scope, { contentId, customerId });
   const contactKeys = createContactKeys(scope, contentId, contacts);
   const holder = { contentId, customerId, contactKeys };
   const [deal, confirmedRedemption, pendingRedemption] = await Promise.all([

@@ -2,6 +2,8 @@ import { Filter } from "firebase-admin/firestore";
 import { createKeyedHash } from "../core/crypto.js";
 import { queryDocuments } from "../core/documents.js";
 import { getCollection } from "../core/records.js";
+import { preloadIndexDocuments } from "../recordIndex/indexDocuments.js";
+import { lookUpRecords } from "../recordIndex/lookups.js";
 
 // A `holder` is `{ contentId, customerId?, contactKeys }`: a deal's customer, and anyone who proves
 // one of the same contacts under any name. `contactKeys` are keyed hashes of those contacts, so they
@@ -21,22 +23,43 @@ function buildHeldQuery(scope, { contentId, customerId, contactKeys }) {
     .where(Filter.or(...holderFilters));
 }
 
+function listHolderKeys({ contentId, customerId, contactKeys }) {
+  const keys = contactKeys.map((contactKey) => ({ contactKey }));
+  return customerId ? [...keys, { contentId, customerId }] : keys;
+}
+
 export function preloadHeldRedemptions(scope, holder) {
-  scope.transaction.preloadQuery(buildHeldQuery(scope, holder));
+  preloadIndexDocuments(scope, ...listHolderKeys(holder));
 }
 
 /** Returns a redemption of `holder` in `status`, which is "confirmed" or "pending", or null. */
 export async function findHeldRedemption(scope, status, holder) {
-  const redemptions = await queryDocuments(scope, buildHeldQuery(scope, holder));
+  const redemptions = await lookUpRecords(scope, {
+    collectionName: "redemptions",
+    keys: listHolderKeys(holder),
+    query: buildHeldQuery(scope, holder),
+  });
   return redemptions.find((redemption) => redemption.status === status) ?? null;
 }
 
 /** A code is not issued again while it is pending, so a pending redemption is always the newest. */
-export async function findNewestRedemptionByCode(scope, code) {
-  const query = getCollection(scope, "redemptions")
+function buildNewestByCodeQuery(scope, code) {
+  return getCollection(scope, "redemptions")
     .where("code", "==", code)
     .orderBy("createdAt", "desc")
     .limit(1);
-  const [redemption] = await queryDocuments(scope, query);
+}
+
+export async function findNewestRedemptionByCode(scope, code) {
+  const [redemption] = await queryDocuments(scope, buildNewestByCodeQuery(scope, code));
   return redemption ?? null;
+}
+
+export async function isCodePending(scope, code) {
+  const [redemption] = await lookUpRecords(scope, {
+    collectionName: "redemptions",
+    keys: [{ code }],
+    query: buildNewestByCodeQuery(scope, code),
+  });
+  return redemption?.status === "pending";
 }

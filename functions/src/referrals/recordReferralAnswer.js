@@ -1,3 +1,4 @@
+import { noop } from "es-toolkit";
 import { getMonthKey } from "../contracts/formatting.js";
 import { recordActivity } from "../core/activity.js";
 import { createRecord, findRecord, isNewRecord, preloadRecord } from "../core/records.js";
@@ -8,7 +9,7 @@ import {
   checkNotSelfReferral,
   getActivityDetails,
 } from "./answerFields.js";
-import { buildLookupQuery, findOtherCustomers } from "./referrerLookup.js";
+import { findNamedCustomers, findOtherCustomers } from "./referrerLookup.js";
 import { updateTallies } from "./referrerTallies.js";
 
 export async function hasReferralAnswer(scope, customerId) {
@@ -26,7 +27,10 @@ async function findUniqueReferrer(scope, lookupKey, customer) {
 export function preloadReferrerText(scope, referrerText) {
   const { textKey, lookupKey } = buildTextFields(scope, referrerText);
   preloadRecord(scope, "referrers", textKey);
-  if (lookupKey) scope.transaction.preloadQuery(buildLookupQuery(scope, lookupKey));
+  if (lookupKey === null) return;
+  const preloadTally = (customerId) => preloadRecord(scope, "referrers", customerId);
+  // `recordReferralAnswer` repeats the lookup, and reports any failure.
+  findNamedCustomers(scope, lookupKey, preloadTally).catch(noop);
 }
 
 /** Stores an answer and adds it to Home's updates. The caller counts it with `updateTallies`. */

@@ -2,6 +2,7 @@ import { normalizeContact } from "../contracts/contacts.js";
 import { foldText } from "../contracts/text.js";
 import { queryDocuments } from "../core/documents.js";
 import { getCollection } from "../core/records.js";
+import { lookUpRecords } from "../recordIndex/lookups.js";
 
 // A lookup key is the value of a customer's `nameKey`, `phone` or `email` that a text spells out.
 
@@ -15,14 +16,17 @@ function getLookupFieldName(lookupKey) {
   return lookupKey.startsWith("+") ? "phone" : "nameKey";
 }
 
-export function buildLookupQuery(scope, lookupKey) {
-  return getCollection(scope, "customers")
-    .where(getLookupFieldName(lookupKey), "==", lookupKey)
-    .limit(3);
+/** Returns at most three customers with `lookupKey`. The record index lists only names. */
+export function findNamedCustomers(scope, lookupKey, preloadCustomerRecords) {
+  const fieldName = getLookupFieldName(lookupKey);
+  const query = getCollection(scope, "customers").where(fieldName, "==", lookupKey).limit(3);
+  if (fieldName !== "nameKey") return queryDocuments(scope, query);
+  const lookup = { collectionName: "customers", keys: [{ nameKey: lookupKey }], query };
+  return lookUpRecords(scope, lookup, preloadCustomerRecords);
 }
 
 /** Returns at most two customers with `lookupKey` other than `excludedCustomerId`. */
 export async function findOtherCustomers(scope, lookupKey, excludedCustomerId) {
-  const customers = await queryDocuments(scope, buildLookupQuery(scope, lookupKey));
+  const customers = await findNamedCustomers(scope, lookupKey);
   return customers.filter(({ id }) => id !== excludedCustomerId).slice(0, 2);
 }

@@ -10,12 +10,18 @@ import { completeSetupStep } from "../core/businessScope.js";
 import { getDocument } from "../core/documents.js";
 import { parseContact } from "../core/input.js";
 import { consumeRateLimit, getRateLimitReference } from "../core/rateLimits.js";
-import { createRecord, deleteRecord, findRecord, updateRecord } from "../core/records.js";
+import {
+  createRecord,
+  deleteRecord,
+  findRecord,
+  preloadRecord,
+  updateRecord,
+} from "../core/records.js";
 import { createFieldRefusal } from "../core/refusals.js";
 import { addDuration } from "../core/time.js";
 import { getUserContactReference } from "../users/userRecords.js";
 import { deliverInvitation } from "./deliverInvitation.js";
-import { listInvitations, requireInvitation } from "./invitationRecords.js";
+import { getInvitationId, listInvitations, requireInvitation } from "./invitationRecords.js";
 import { requireNoDenial } from "./requireNoDenial.js";
 
 export const BUSINESS_RATE_LIMIT = {
@@ -52,6 +58,7 @@ function preloadContactChecks(scope, contact) {
     getRateLimitReference(scope.services, limit, key),
   );
   scope.transaction.preload(getUserContactReference(scope, contact), ...limitReferences);
+  preloadRecord(scope, "memberships", getInvitationId(contact));
 }
 
 /** A phone number has to wait for the business, whose country is needed to normalize it. */
@@ -88,7 +95,7 @@ async function issueInvitation(scope, { inviteContact, permissions }, storedInvi
   };
   const invitation = storedInvitation
     ? updateRecord(scope, "memberships", storedInvitation, fields)
-    : createRecord(scope, "memberships", fields);
+    : createRecord(scope, "memberships", { id: getInvitationId(inviteContact), ...fields });
 
   if (isFromOwnPhone) {
     const textDraft = { phone: inviteContact, body: renderInvitationText(business, invitation) };

@@ -1,5 +1,6 @@
 import { runBusinessTransaction } from "sentby-functions/core/businessScope.js";
 import { createRecord } from "sentby-functions/core/records.js";
+import { createRandomCode } from "sentby-functions/redemptions/issueRedemption.js";
 import { interruptTransactions } from "../../support/server/interruptTransactions.js";
 import { setUpBackend } from "../../support/server/setUpBackend.js";
 
@@ -14,7 +15,12 @@ async function createDealFixture() {
     return runBusinessTransaction(backend.services, businessId, (scope) => {
       for (let index = 0; index < redemptionCount; index += 1) {
         const redemption = { contentId, contentTitle: "$25 off", customerId: customer.id };
-        createRecord(scope, "redemptions", { ...redemption, ...fields });
+        createRecord(scope, "redemptions", {
+          ...redemption,
+          code: createRandomCode(),
+          contactKeys: [],
+          ...fields,
+        });
       }
     });
   }

@@ -4,6 +4,7 @@ import fc from "fast-check";
 import { logger } from "firebase-functions";
 import { isRefusal } from "sentby-functions/core/refusals.js";
 import { observeWrites } from "../../support/server/observeWrites.js";
+import { listIndexEntries, rebuildIndexEntries } from "../../support/server/recordIndex.js";
 import { recountTotals } from "../../support/server/recountTotals.js";
 import { setUpBackend } from "../../support/server/setUpBackend.js";
 import { createActions, PEOPLE } from "./randomActions.js";
@@ -41,7 +42,7 @@ function createChooser(fixture) {
   };
 }
 
-test("every stored total equals a recount after a random mix of actions", async () => {
+test("the totals and the record index equal a recount after a random mix of actions", async () => {
   jest.spyOn(logger, "warn").mockReturnValue();
   backend.clock.setNow("2027-01-31T18:00:00Z");
   const fixture = await backend.createEmptyBusinessFixture();
@@ -77,6 +78,7 @@ test("every stored total equals a recount after a random mix of actions", async 
 
     const { storedTotals, recountedTotals } = await recountTotals(fixture);
     expect(storedTotals).toEqual(recountedTotals);
+    expect(await listIndexEntries(fixture)).toEqual(await rebuildIndexEntries(fixture));
   }
   expect([...ineffectiveActionNames]).toEqual([]);
 });
