@@ -46,5 +46,7 @@ try {
   await program.parseAsync();
 } catch (error) {
   const fieldName = isRefusal(error) && error.details.fieldName;
-  program.error(cleanOutputText(`error: ${fieldName ? `${fieldName}: ` : ""}${error.message}`));
+  console.error(cleanOutputText(`error: ${fieldName ? `${fieldName}: ` : ""}${error.message}`));
+  // Exiting at once would drop a refused transaction's rollback, and its locks would last a minute.
+  process.exitCode = 1;
 }
