@@ -5,7 +5,7 @@ export function createToken() {
   return randomBytes(16).toString("base64url");
 }
 
-/** Returns a hash of `text` in hex. Use it only where `text` itself is stored for as long. */
+/** Returns a hash of `text` in hex. It does not hide a `text` that can be guessed, so never log it. */
 export function createUnkeyedHash(text) {
   return createHash("sha256").update(text).digest("hex");
 }

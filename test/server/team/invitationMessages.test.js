@@ -88,6 +88,22 @@ test("marks a send that never finishes as failed", async () => {
   );
 });
 
+test("does not mark a new invitation as failed when a revoked one's send fails late", async () => {
+  const { owner, listRecords, getRecord } = await backend.createEmptyBusinessFixture();
+  const contact = createUniqueEmail();
+  jest.spyOn(mailer, "send").mockImplementationOnce(async () => {
+    const invitation = (await listRecords("memberships")).find(({ userId }) => userId === null);
+    await owner.revokeInvitation({ membershipId: invitation.id });
+    backend.clock.advance({ minutes: 1 });
+    await inviteContact(owner, contact);
+    throw new Error("SMTP timeout");
+  });
+
+  const { membershipId } = await inviteContact(owner, contact);
+
+  expect((await getRecord("memberships", membershipId)).deliveryStatus).toBe("sent");
+});
+
 test("returns a draft for the user's own phone when there is no SmsSender", async () => {
   const { owner } = await backend.createEmptyBusinessFixture();
   jest.replaceProperty(services, "smsSender", null);
