@@ -1,3 +1,4 @@
+import { runBusinessTransaction } from "../core/businessScope.js";
 import { queryDocuments } from "../core/documents.js";
 import { processDueRecords } from "../core/dueRecords.js";
 import { requireRecord, updateRecord } from "../core/records.js";
@@ -34,10 +35,11 @@ async function finishRewrite(scope, { id, rewriteStartedAt }) {
  * repeat and to run concurrently. The customer's `rewriteStartedAt` is set until it has finished.
  */
 export async function rewriteCustomerCopies(scope, customerId) {
+  const { services, business } = scope;
   const initialCustomer = await requireRecord(scope, "customers", customerId);
   let cursors = CUSTOMER_REFERENCES.map((reference) => ({ reference, lastId: null }));
   while (cursors.length > 0) {
-    const nextCursors = await runTransaction(scope, async (pageScope) => {
+    const nextCursors = await runBusinessTransaction(services, business.id, async (pageScope) => {
       const customer = await resolveCustomer(pageScope, customerId);
       return Promise.all(
         cursors.map((cursor) => rewritePage(pageScope, cursor, { customerId, customer })),

@@ -1,13 +1,8 @@
 import { isInvitation } from "../contracts/team.js";
-import {
-  loadBusinessScope,
-  runBusinessTransaction,
-  updateBusiness,
-} from "../core/businessScope.js";
+import { runBusinessTransaction, updateBusiness } from "../core/businessScope.js";
+import { createToken } from "../core/crypto.js";
 import { queryDocuments } from "../core/documents.js";
 import { createRecord, deleteRecord, getCollection } from "../core/records.js";
-import { runTransaction } from "../core/transactions.js";
-import { getIndexCollection } from "../recordIndex/indexDocuments.js";
 import { INDEXED_COLLECTION_NAMES } from "../recordIndex/indexEntries.js";
 import { updateIndex } from "../recordIndex/updateIndex.js";
 import { getInvitationId } from "../team/invitationRecords.js";
@@ -15,26 +10,38 @@ import { CURRENT_FORMAT_VERSION } from "./formatVersion.js";
 
 export const MIGRATION_PAGE_SIZE = 100;
 
-/** Calls `processRecord(pageScope, record)` for every record, in one transaction per page. */
-async function processCollection({ services, business }, collectionName, processRecord) {
+/** Only the latest migration of a business may write, since each one starts by emptying the index. */
+function runMigrationStep({ services, businessId, migrationId }, callback) {
+  return runBusinessTransaction(services, businessId, (scope) => {
+    if (scope.business.migrationId !== migrationId) {
+      throw new Error(`A later migration of businessId=${businessId} replaced this one`);
+    }
+    return callback(scope);
+  });
+}
+
+/** Calls `processRecord(scope, record)` for every record, in one transaction per page. */
+async function processCollection(migration, collectionName, processRecord) {
   let records = [];
   do {
     const lastId = records.at(-1)?.id;
-    records = await runBusinessTransaction(services, business.id, async (pageScope) => {
-      const collection = getCollection(pageScope, collectionName);
+    records = await runMigrationStep(migration, async (scope) => {
+      const collection = getCollection(scope, collectionName);
       const query = collection.orderBy("__name__").limit(MIGRATION_PAGE_SIZE);
-      const page = await queryDocuments(pageScope, lastId ? query.startAfter(lastId) : query);
-      page.forEach((record) => processRecord(pageScope, record));
+      const page = await queryDocuments(scope, lastId ? query.startAfter(lastId) : query);
+      page.forEach((record) => processRecord(scope, record));
       return page;
     });
   } while (records.length === MIGRATION_PAGE_SIZE);
 }
 
-async function rebuildIndex(scope) {
-  await scope.services.firestore.recursiveDelete(getIndexCollection(scope));
+async function rebuildIndex(migration) {
+  await processCollection(migration, "recordIndex", (scope, indexDocument) =>
+    deleteRecord(scope, "recordIndex", indexDocument),
+  );
   for (const collectionName of INDEXED_COLLECTION_NAMES) {
-    await processCollection(scope, collectionName, (pageScope, record) =>
-      updateIndex(pageScope, collectionName, null, record),
+    await processCollection(migration, collectionName, (scope, record) =>
+      updateIndex(scope, collectionName, null, record),
     );
   }
 }
@@ -47,18 +54,18 @@ function moveInvitation(scope, membership) {
   createRecord(scope, "memberships", { ...membership, id });
 }
 
-function setFormatVersion(scope, formatVersion) {
-  return runTransaction(scope, (versionScope) => updateBusiness(versionScope, { formatVersion }));
-}
-
 /**
  * Brings a business to the current format. Safe to repeat, and to run while the business is in use:
  * operations always write the current format, and read by queries until this has finished.
  */
 export async function migrateBusiness(services, businessId) {
-  const scope = await loadBusinessScope({ services }, businessId);
-  await setFormatVersion(scope, 1);
-  await rebuildIndex(scope);
-  await processCollection(scope, "memberships", moveInvitation);
-  await setFormatVersion(scope, CURRENT_FORMAT_VERSION);
+  const migration = { services, businessId, migrationId: createToken() };
+  await runBusinessTransaction(services, businessId, (scope) =>
+    updateBusiness(scope, { formatVersion: 1, migrationId: migration.migrationId }),
+  );
+  await rebuildIndex(migration);
+  await processCollection(migration, "memberships", moveInvitation);
+  await runMigrationStep(migration, (scope) =>
+    updateBusiness(scope, { formatVersion: CURRENT_FORMAT_VERSION, migrationId: null }),
+  );
 }

@@ -2,13 +2,11 @@ import { createUnkeyedHash } from "../core/crypto.js";
 
 // An index document is `{ entries }`, or `{ isOverflowing: true }` once it has had too many.
 
-export function getIndexCollection({ services, business }) {
-  return services.firestore.collection(`businesses/${business.id}/recordIndex`);
-}
-
-export function getIndexReference(scope, key) {
+export function getIndexReference({ services, business }, key) {
   const keyText = JSON.stringify(key, Object.keys(key).sort());
-  return getIndexCollection(scope).doc(createUnkeyedHash(keyText));
+  return services.firestore.doc(
+    `businesses/${business.id}/recordIndex/${createUnkeyedHash(keyText)}`,
+  );
 }
 
 /** Adds the index documents of `keys` to the next round trip. */

@@ -23,8 +23,8 @@ export async function lookUpIds(scope, { collectionName, keys, contacts }) {
 }
 
 /**
- * Returns the records that `lookup` selects. Among several, `query` chooses, so that its limit bounds
- * the reads. The caller applies any further filter of `query` to the result as well.
+ * Returns the records that `lookup` selects. If the index lists several, `query` runs instead, so
+ * that its filters and limit reduce the reads. The caller applies those filters to a single record.
  * `preloadRelatedRecords(id)` can add documents to the round trip that fetches a single record.
  */
 export async function lookUpRecords(scope, lookup, preloadRelatedRecords = noop) {

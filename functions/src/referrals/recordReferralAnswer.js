@@ -9,7 +9,7 @@ import {
   checkNotSelfReferral,
   getActivityDetails,
 } from "./answerFields.js";
-import { findNamedCustomers, findOtherCustomers } from "./referrerLookup.js";
+import { findCustomersByLookupKey, findOtherCustomers } from "./referrerLookup.js";
 import { updateTallies } from "./referrerTallies.js";
 
 export async function hasReferralAnswer(scope, customerId) {
@@ -30,7 +30,7 @@ export function preloadReferrerText(scope, referrerText) {
   if (lookupKey === null) return;
   const preloadTally = (customerId) => preloadRecord(scope, "referrers", customerId);
   // `recordReferralAnswer` repeats the lookup, and reports any failure.
-  findNamedCustomers(scope, lookupKey, preloadTally).catch(noop);
+  findCustomersByLookupKey(scope, lookupKey, preloadTally).catch(noop);
 }
 
 /** Stores an answer and adds it to Home's updates. The caller counts it with `updateTallies`. */

@@ -17,7 +17,7 @@ function getLookupFieldName(lookupKey) {
 }
 
 /** Returns at most three customers with `lookupKey`. The record index lists only names. */
-export function findNamedCustomers(scope, lookupKey, preloadCustomerRecords) {
+export function findCustomersByLookupKey(scope, lookupKey, preloadCustomerRecords) {
   const fieldName = getLookupFieldName(lookupKey);
   const query = getCollection(scope, "customers").where(fieldName, "==", lookupKey).limit(3);
   if (fieldName !== "nameKey") return queryDocuments(scope, query);
@@ -27,6 +27,6 @@ export function findNamedCustomers(scope, lookupKey, preloadCustomerRecords) {
 
 /** Returns at most two customers with `lookupKey` other than `excludedCustomerId`. */
 export async function findOtherCustomers(scope, lookupKey, excludedCustomerId) {
-  const customers = await findNamedCustomers(scope, lookupKey);
+  const customers = await findCustomersByLookupKey(scope, lookupKey);
   return customers.filter(({ id }) => id !== excludedCustomerId).slice(0, 2);
 }

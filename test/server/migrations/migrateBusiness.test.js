@@ -7,12 +7,16 @@ import {
 } from "sentby-functions/migrations/migrateBusiness.js";
 import { convertToVersion1 } from "../../support/server/convertToVersion1.js";
 import { interruptTransactions } from "../../support/server/interruptTransactions.js";
-import { listIndexEntries, rebuildIndexEntries } from "../../support/server/recordIndex.js";
+import { readStoredIndex, readRebuiltIndex } from "../../support/server/recordIndex.js";
+import { runBeforeTransaction } from "../../support/server/runBeforeTransaction.js";
 import { setUpBackend } from "../../support/server/setUpBackend.js";
 import { inviteContact } from "../../support/team.js";
 
 const backend = setUpBackend();
 const { services } = backend;
+
+/** The start, the emptying of the index, and the only page of customers. */
+const TRANSACTION_COUNT_THROUGH_CUSTOMERS = 3;
 
 /** Returns a business of version 1 with more customers than one page holds. */
 async function createVersion1Fixture() {
@@ -31,7 +35,7 @@ test("indexes more customers than one page holds", async () => {
 
   await migrateBusiness(services, fixture.businessId);
 
-  expect(await listIndexEntries(fixture)).toHaveLength(MIGRATION_PAGE_SIZE + 1);
+  expect(await readStoredIndex(fixture)).toHaveLength(MIGRATION_PAGE_SIZE + 1);
 });
 
 test("keeps every field of the memberships, and their number", async () => {
@@ -45,15 +49,26 @@ test("keeps every field of the memberships, and their number", async () => {
   expect(await fixture.listRecords("memberships")).toEqual(memberships);
 });
 
-test("indexes a rename that happens during the migration", async () => {
-  const fixture = await createVersion1Fixture();
-
-  await Promise.all([
-    migrateBusiness(services, fixture.businessId),
+test("keeps the index right when a customer is renamed after their page", async () => {
+  const fixture = await backend.createBusinessFixture();
+  runBeforeTransaction(services, TRANSACTION_COUNT_THROUGH_CUSTOMERS, () =>
     fixture.owner.updateCustomer({ customerId: fixture.customer.id, name: "Alex Lindqvist" }),
-  ]);
+  );
 
-  expect(await listIndexEntries(fixture)).toEqual(await rebuildIndexEntries(fixture));
+  await migrateBusiness(services, fixture.businessId);
+
+  expect(await readStoredIndex(fixture)).toEqual(await readRebuiltIndex(fixture));
+});
+
+test("does not finish after a later migration has emptied the index", async () => {
+  const { businessId, getBusiness } = await backend.createBusinessFixture();
+  runBeforeTransaction(services, TRANSACTION_COUNT_THROUGH_CUSTOMERS, () =>
+    interruptTransactions(services, 2, () => migrateBusiness(services, businessId).catch(noop)),
+  );
+
+  await expect(migrateBusiness(services, businessId)).rejects.toThrow("A later migration");
+
+  expect(await getBusiness()).toMatchObject({ formatVersion: 1 });
 });
 
 test("drops the entry of a customer whom an older release erased", async () => {
@@ -63,7 +78,7 @@ test("drops the entry of a customer whom an older release erased", async () => {
 
   await migrateBusiness(services, fixture.businessId);
 
-  expect(await listIndexEntries(fixture)).toEqual([]);
+  expect(await readStoredIndex(fixture)).toEqual([]);
 });
 
 test("leaves a business at version 1 when it is interrupted", async () => {

@@ -13,7 +13,7 @@ describe.each([
   ["before the migration", noop],
   ["after the migration", migrateBusiness],
 ])("data of version 1, %s", (_, migrate) => {
-  async function upgradeFixture(fixture) {
+  async function reopenFromVersion1(fixture) {
     await convertToVersion1(fixture);
     await migrate(backend.services, fixture.businessId);
   }
@@ -22,7 +22,7 @@ describe.each([
     const fixture = await createDealFixture(backend);
     const { customer, createConsumer, getRecord } = fixture;
     const consumer = await createConsumer({ displayName: customer.name, contact: customer.email });
-    await upgradeFixture(fixture);
+    await reopenFromVersion1(fixture);
 
     await consumer.leaveReview({ stars: 5 });
 
@@ -35,7 +35,7 @@ describe.each([
     const fixture = await createDealFixture(backend);
     const { customer, createConsumer, listRecords } = fixture;
     const consumer = await createConsumer();
-    await upgradeFixture(fixture);
+    await reopenFromVersion1(fixture);
 
     await consumer.answerReferralQuestion({ referrerText: customer.name });
 
@@ -49,7 +49,7 @@ describe.each([
     const { contentId, createConsumer, listRecords } = fixture;
     const consumer = await createConsumer();
     await consumer.saveDeal({ contentId });
-    await upgradeFixture(fixture);
+    await reopenFromVersion1(fixture);
 
     await consumer.saveDeal({ contentId });
 
@@ -59,7 +59,7 @@ describe.each([
   test("returns the code of a stored pending redemption", async () => {
     const fixture = await createDealFixture(backend);
     const { consumer, code } = await fixture.addRedemption();
-    await upgradeFixture(fixture);
+    await reopenFromVersion1(fixture);
 
     const result = await consumer.requestRedemption({ contentId: fixture.contentId });
 
@@ -70,7 +70,7 @@ describe.each([
     const fixture = await createDealFixture(backend);
     const { consumer, redemptionId } = await fixture.addRedemption();
     await fixture.owner.confirmRedemption({ redemptionId });
-    await upgradeFixture(fixture);
+    await reopenFromVersion1(fixture);
 
     const resultPromise = consumer.requestRedemption({ contentId: fixture.contentId });
 
@@ -80,7 +80,7 @@ describe.each([
   test("does not issue the code of a stored pending redemption", async () => {
     const fixture = await createDealFixture(backend);
     const candidateCodes = [(await fixture.addRedemption()).code, "R4XW9C"];
-    await upgradeFixture(fixture);
+    await reopenFromVersion1(fixture);
 
     const code = await runBusinessTransaction(backend.services, fixture.businessId, (scope) =>
       createUnusedCode(scope, () => candidateCodes.shift()),
@@ -93,7 +93,7 @@ describe.each([
     const fixture = await backend.createEmptyBusinessFixture();
     const invitee = await backend.createUser();
     await inviteContact(fixture.owner, invitee.contact, ["publish"]);
-    await upgradeFixture(fixture);
+    await reopenFromVersion1(fixture);
 
     await invitee.acceptInvitation({ businessId: fixture.businessId });
 
@@ -106,7 +106,7 @@ describe.each([
   test("does not invite a contact who has a stored invitation", async () => {
     const fixture = await backend.createEmptyBusinessFixture();
     await inviteContact(fixture.owner, "sam@example.com");
-    await upgradeFixture(fixture);
+    await reopenFromVersion1(fixture);
 
     const resultPromise = inviteContact(fixture.owner, "sam@example.com");
 

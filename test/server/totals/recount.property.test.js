@@ -4,7 +4,7 @@ import fc from "fast-check";
 import { logger } from "firebase-functions";
 import { isRefusal } from "sentby-functions/core/refusals.js";
 import { observeWrites } from "../../support/server/observeWrites.js";
-import { listIndexEntries, rebuildIndexEntries } from "../../support/server/recordIndex.js";
+import { readStoredIndex, readRebuiltIndex } from "../../support/server/recordIndex.js";
 import { recountTotals } from "../../support/server/recountTotals.js";
 import { setUpBackend } from "../../support/server/setUpBackend.js";
 import { createActions, PEOPLE } from "./randomActions.js";
@@ -78,7 +78,7 @@ test("the totals and the record index equal a recount after a random mix of acti
 
     const { storedTotals, recountedTotals } = await recountTotals(fixture);
     expect(storedTotals).toEqual(recountedTotals);
-    expect(await listIndexEntries(fixture)).toEqual(await rebuildIndexEntries(fixture));
+    expect(await readStoredIndex(fixture)).toEqual(await readRebuiltIndex(fixture));
   }
   expect([...ineffectiveActionNames]).toEqual([]);
 });

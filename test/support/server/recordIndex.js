@@ -1,7 +1,7 @@
 import { migrateBusiness } from "sentby-functions/migrations/migrateBusiness.js";
 
 /** Returns a sorted line of text for each entry in the record index of a business fixture. */
-export async function listIndexEntries({ listRecords }) {
+export async function readStoredIndex({ listRecords }) {
   const indexDocuments = await listRecords("recordIndex");
   return indexDocuments
     .flatMap((indexDocument) =>
@@ -12,8 +12,8 @@ export async function listIndexEntries({ listRecords }) {
     .sort();
 }
 
-/** Builds the index again from the records, and returns its `listIndexEntries`. */
-export async function rebuildIndexEntries(fixture) {
+/** Builds the index again from the records, and returns its `readStoredIndex`. */
+export async function readRebuiltIndex(fixture) {
   await migrateBusiness(fixture.services, fixture.businessId);
-  return listIndexEntries(fixture);
+  return readStoredIndex(fixture);
 }
