@@ -20,6 +20,11 @@ const keyListersByCollection = {
 
 export const INDEXED_COLLECTION_NAMES = Object.keys(keyListersByCollection);
 
+/** 64 bits tell the contacts of one index document apart. */
+export function hashContact(contact) {
+  return createUnkeyedHash(contact).slice(0, 16);
+}
+
 /** Returns a `{ key, entry }` for each index document that lists `record`, which may be null. */
 export function listIndexEntries(collectionName, record) {
   const keys = (record && keyListersByCollection[collectionName]?.(record)) ?? [];
@@ -28,7 +33,7 @@ export function listIndexEntries(collectionName, record) {
     entry: {
       collectionName,
       id: record.id,
-      contactHashes: getContacts(record).map(createUnkeyedHash),
+      contactHashes: getContacts(record).map(hashContact),
     },
   }));
 }

@@ -1,9 +1,9 @@
 import { compact, intersection, noop, uniq } from "es-toolkit";
-import { createUnkeyedHash } from "../core/crypto.js";
 import { getDocuments, queryDocuments } from "../core/documents.js";
 import { requireRecord } from "../core/records.js";
 import { isMigrated } from "../migrations/formatVersion.js";
 import { getIndexReference } from "./indexDocuments.js";
+import { hashContact } from "./indexEntries.js";
 
 // A `lookup` is `{ collectionName, keys, contacts?, query }`. It selects the records that have one
 // of `keys` and, if given, one of `contacts`. `query` finds them where the index cannot.
@@ -14,7 +14,7 @@ export async function lookUpIds(scope, { collectionName, keys, contacts }) {
   const references = keys.map((key) => getIndexReference(scope, key));
   const indexDocuments = compact(await getDocuments(scope, references));
   if (indexDocuments.some(({ isOverflowing }) => isOverflowing)) return null;
-  const contactHashes = contacts?.map(createUnkeyedHash);
+  const contactHashes = contacts?.map(hashContact);
   const entries = indexDocuments
     .flatMap((indexDocument) => indexDocument.entries)
     .filter((entry) => entry.collectionName === collectionName)

@@ -2,7 +2,8 @@ import { differenceWith, isEqual } from "es-toolkit";
 import { getIndexReference } from "./indexDocuments.js";
 import { listIndexEntries } from "./indexEntries.js";
 
-export const MAX_INDEX_ENTRY_COUNT = 100;
+/** An import chunk rewrites up to 400 index documents, which must fit in one commit request. */
+export const MAX_INDEX_ENTRY_COUNT = 30;
 
 /** Returns the new index document, or null if it would be empty. */
 function replaceEntry(indexDocument, { collectionName, id }, addedEntries) {
