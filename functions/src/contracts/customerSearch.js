@@ -17,7 +17,11 @@ function truncateTerm(term, maxLength = MAX_PREFIX_LENGTH) {
 }
 
 function listPrefixes(term, maxLength = MAX_PREFIX_LENGTH) {
-  return [...truncateTerm(term, maxLength)].map((_, index) => truncateTerm(term, index + 1));
+  const prefixes = [];
+  for (const character of truncateTerm(term, maxLength)) {
+    prefixes.push((prefixes.at(-1) ?? "") + character);
+  }
+  return prefixes;
 }
 
 function getDigits(text) {

@@ -1,4 +1,4 @@
-import { chunk, uniq } from "es-toolkit";
+import { chunk, sortBy, uniq } from "es-toolkit";
 import { getContacts } from "../contracts/contacts.js";
 import { foldText } from "../contracts/text.js";
 import { createKeyedHash } from "../core/crypto.js";
@@ -56,17 +56,23 @@ async function loadOptOutCheck(scope, fileContacts) {
 }
 
 /**
- * Gives each customer an id derived from its row and drops those that exist, so that overlapping
- * imports create one record, and a customer who was edited or erased since does not come back.
+ * The id derives from the row, so that overlapping imports create one record, and a customer who
+ * was edited or erased since does not come back.
  */
+function addCustomerId(scope, customer) {
+  const hash = createKeyedHash(scope.services, scope.business.id, listDuplicateKeys(customer));
+  return { ...customer, id: hash.slice(0, 24) };
+}
+
 async function findUnsavedCustomers(scope, customers) {
-  const candidates = customers.map((customer) => {
-    const hash = createKeyedHash(scope.services, scope.business.id, listDuplicateKeys(customer));
-    return { ...customer, id: hash.slice(0, 24) };
-  });
-  const references = candidates.map(({ id }) => getCollection(scope, "customers").doc(id));
+  const references = customers.map(({ id }) => getCollection(scope, "customers").doc(id));
   const storedCustomers = await getDocuments(scope, references);
-  return candidates.filter((_, index) => storedCustomers[index] === null);
+  return customers.filter((_, index) => storedCustomers[index] === null);
+}
+
+/** Namesakes share an index document, which a chunk writes once for all of them. */
+function chunkByName(customers) {
+  return chunk(sortBy(customers, [({ name }) => name.toLowerCase()]), CHUNK_SIZE);
 }
 
 async function saveCustomers(scope, customers, isOptedOut) {
@@ -90,7 +96,9 @@ export async function importCustomers(scope) {
     countryCode: scope.business.countryCode,
     columnFields,
   });
-  const newCustomers = removeDuplicates(customers, await loadNamesakes(scope, customers));
+  const newCustomers = removeDuplicates(customers, await loadNamesakes(scope, customers)).map(
+    (customer) => addCustomerId(scope, customer),
+  );
   const optedOutContacts = new Set(customers.filter((row) => row.optedOut).flatMap(getContacts));
   const isOptedOut = await loadOptOutCheck(scope, optedOutContacts);
 
@@ -98,13 +106,14 @@ export async function importCustomers(scope) {
   for (const contacts of dryRun ? [] : chunk([...optedOutContacts], CHUNK_SIZE)) {
     await runTransaction(scope, (chunkScope) => optOutContacts(chunkScope, contacts));
   }
-  const createdCustomers = [];
-  for (const rows of chunk(newCustomers, CHUNK_SIZE)) {
+  const createdIds = new Set();
+  for (const rows of chunkByName(newCustomers)) {
     const createdRows = dryRun
       ? await findUnsavedCustomers(scope, rows)
       : await runTransaction(scope, (chunkScope) => saveCustomers(chunkScope, rows, isOptedOut));
-    createdCustomers.push(...createdRows);
+    createdRows.forEach(({ id }) => createdIds.add(id));
   }
+  const createdCustomers = newCustomers.filter(({ id }) => createdIds.has(id));
 
   return {
     ...report,
