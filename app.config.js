@@ -6,7 +6,7 @@ const googleMapsApiKey = process.env.GOOGLE_MAPS_ANDROID_API_KEY;
 export default {
   name: "Sentby",
   slug: "sentby",
-  version: "1.1.0",
+  version: "1.2.0",
   platforms: ["ios", "android"],
   orientation: "default",
   userInterfaceStyle: "automatic",
